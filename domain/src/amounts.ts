@@ -1,0 +1,32 @@
+import type { ParseResult } from './parseResult';
+
+export type DecimalSeparator = '.' | ',';
+
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  '.': /^[-+]?(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
+  ',': /^[-+]?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
+};
+
+/** Removes spaces, apostrophe grouping, a percent sign and a currency symbol or ISO code. */
+function stripAmountDecorations(input: string): string {
+  return input
+    .normalize('NFKC')
+    .replace(/[\s'’%$£¥\u20a0-\u20bf]/g, '')
+    .replace(/^[A-Z]{3}|[A-Z]{3}$/, '')
+    .replace('−', '-');
+}
+
+/** Reads `input` under one separator convention. Returns null where it is not a number in that convention. */
+export function readAmount(input: string, decimalSeparator: DecimalSeparator): number | null {
+  const text = stripAmountDecorations(input);
+  if (!/\d/.test(text) || !NUMBER_PATTERNS[decimalSeparator].test(text)) return null;
+  const groupSeparator = decimalSeparator === '.' ? ',' : '.';
+  return Number(text.replaceAll(groupSeparator, '').replace(',', '.'));
+}
+
+/** Accepts both conventions. `preferredSeparator` settles a value such as `480,000` that is valid in both. */
+export function parseAmount(input: string, preferredSeparator: DecimalSeparator): ParseResult<number> {
+  const value =
+    readAmount(input, preferredSeparator) ?? readAmount(input, preferredSeparator === '.' ? ',' : '.');
+  return value === null ? { isValid: false, message: 'Enter a number' } : { isValid: true, value };
+}
