@@ -1,0 +1,89 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Tokens } from '@throughline/domain/accounts';
+import { MILLISECONDS_PER_DAY } from '@throughline/domain/dates';
+import { DomainError } from '@throughline/domain/errors';
+import type { Selectable } from 'kysely';
+import type { Database } from '../../database/connection';
+import type { RefreshTokens } from '../../database/tables';
+import type { Services } from '../../services';
+import { hashSecret } from './codes';
+
+const REFRESH_TOKEN_LIFETIME_MS = 60 * MILLISECONDS_PER_DAY;
+
+type StoredToken = Selectable<RefreshTokens>;
+
+/** Starts a chain of refresh tokens, or extends the chain of `parent`. */
+export async function issueTokens(
+  services: Services,
+  db: Database,
+  userId: string,
+  parent?: { chain_id: string; token_hash: string },
+): Promise<Tokens> {
+  const refreshToken = randomBytes(32).toString('base64url');
+  const chainId = parent?.chain_id ?? randomUUID();
+  await db
+    .insertInto('refresh_tokens')
+    .values({
+      token_hash: hashSecret(refreshToken),
+      user_id: userId,
+      chain_id: chainId,
+      parent_hash: parent?.token_hash,
+      expires_at: new Date(services.clock.now().getTime() + REFRESH_TOKEN_LIFETIME_MS).toISOString(),
+    })
+    .execute();
+  return {
+    access_token: services.signAccessToken({ sub: userId, sid: chainId }),
+    refresh_token: refreshToken,
+  };
+}
+
+/** Locks the token's account, which serialises rotation with revocation, then loads the token. */
+async function lockRefreshToken(db: Database, refreshToken: string): Promise<StoredToken | undefined> {
+  const tokenQuery = db.selectFrom('refresh_tokens').where('token_hash', '=', hashSecret(refreshToken));
+  await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', tokenQuery.select('user_id'))
+    .forNoKeyUpdate()
+    .execute();
+  return tokenQuery.selectAll().executeTakeFirst();
+}
+
+async function revokeChain(db: Database, token: StoredToken): Promise<void> {
+  await db
+    .deleteFrom('refresh_tokens')
+    .where('user_id', '=', token.user_id)
+    .where('chain_id', '=', token.chain_id)
+    .execute();
+}
+
+/** A token stays valid until a successor has been used. Reuse after that revokes its chain. */
+export async function rotateRefreshToken(services: Services, refreshToken: string): Promise<Tokens> {
+  const tokens = await services.ownerDb.transaction().execute(async (db) => {
+    const token = await lockRefreshToken(db, refreshToken);
+    if (!token || token.expires_at <= services.clock.now().toISOString()) return undefined;
+    if (token.is_superseded) return revokeChain(db, token);
+    await db
+      .updateTable('refresh_tokens')
+      .set({ is_superseded: true })
+      .where('user_id', '=', token.user_id)
+      .where('chain_id', '=', token.chain_id)
+      .where('is_superseded', '=', false)
+      .where('token_hash', '<>', token.token_hash)
+      .where('parent_hash', 'is distinct from', token.token_hash)
+      .execute();
+    return issueTokens(services, db, token.user_id, token);
+  });
+  if (!tokens) throw new DomainError('invalid_token', 'refresh_token is unknown, expired or revoked');
+  return tokens;
+}
+
+/** Ends the sign-in that `refreshToken` belongs to, and clears the account's push token. */
+export async function revokeRefreshToken({ ownerDb }: Services, refreshToken: string): Promise<void> {
+  await ownerDb.transaction().execute(async (db) => {
+    const token = await lockRefreshToken(db, refreshToken);
+    if (!token) return;
+    await revokeChain(db, token);
+    await db.updateTable('members').set({ push_token: null }).where('user_id', '=', token.user_id).execute();
+  });
+}

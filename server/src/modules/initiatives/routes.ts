@@ -1,0 +1,4 @@
+import type { ServerModule } from '../serverModule';
+import { initiativeResource } from './service';
+
+export const initiativesModule: ServerModule = { resources: { initiative: initiativeResource } };

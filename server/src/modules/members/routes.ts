@@ -1,0 +1,4 @@
+import type { ServerModule } from '../serverModule';
+import { memberResource } from './service';
+
+export const membersModule: ServerModule = { resources: { member: memberResource } };

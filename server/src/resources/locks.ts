@@ -1,0 +1,33 @@
+import { type EntityName, type FieldValues, getEntityDefinition } from '@throughline/domain/entities';
+import { type RawBuilder, sql } from 'kysely';
+import type { TenantContext } from '../services';
+
+// Lock order: organisation, idempotency key, aggregate root, then a member's timesheet.
+
+/** The first of these fields that a record sets identifies its aggregate root. All are immutable. */
+const ROOT_FIELDS = ['initiative_id', 'member_id', 'target_id', 'id'];
+
+function createLockCall(rootId: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`pg_advisory_xact_lock(hashtextextended(current_setting('app.org_id') || ${rootId}::text, 0))`;
+}
+
+/** Serialises the writes under one aggregate root, such as an initiative or a member, until commit. */
+export async function lockAggregate({ db }: TenantContext, rootId: string): Promise<void> {
+  await sql`select ${createLockCall(sql.val(rootId))}`.execute(db);
+}
+
+export async function lockAggregateOfStoredRecord(
+  { db }: TenantContext,
+  entityName: EntityName,
+  id: string,
+): Promise<void> {
+  const { schema, table } = getEntityDefinition(entityName);
+  const rootColumns = ROOT_FIELDS.filter((field) => field in schema.shape).map((field) => sql.ref(field));
+  await sql`select ${createLockCall(sql`coalesce(${sql.join(rootColumns)})`)} from ${sql.table(table)} where id = ${id}`.execute(
+    db,
+  );
+}
+
+export function getAggregateRootId(record: FieldValues): string {
+  return ROOT_FIELDS.map((field) => record[field]).find(Boolean) as string;
+}
