@@ -20,6 +20,9 @@ const codeSchema = createTextSchema(200).min(1, 'Enter the code from your e-mail
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 export const refreshTokenSchema = z.object({ refresh_token: createTextSchema(2000).min(1) });
+/** `session_id` is the access token's `sid`. It lets an app finish an offline sign-out without keeping a credential. */
+export const signOutSchema = z.union([refreshTokenSchema, z.object({ session_id: idSchema })]);
+export type SessionReference = z.infer<typeof signOutSchema>;
 export const acceptInvitationSchema = z.object({
   code: codeSchema,
   display_name: nameSchema,

@@ -24,3 +24,12 @@ export function assertValidCustomValues(
     if (issue) throw createValidationError({ [`custom.${fieldId}`]: issue.message });
   }
 }
+
+/** A filter on a field that is not among `fields`, such as an archived one, is ignored. */
+export function matchesCustomFilters(
+  fields: readonly CustomField[],
+  values: CustomValues,
+  filters: CustomValues,
+): boolean {
+  return fields.every(({ id }) => !filters[id] || values[id] === filters[id]);
+}

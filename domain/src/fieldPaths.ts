@@ -1,4 +1,5 @@
-import type { ChecklistItem, FieldValues } from './entities';
+import { pickBy } from 'es-toolkit';
+import { type ChecklistItem, type EntityName, type FieldValues, getEntityDefinition } from './entities';
 
 // A field path names the unit of last-write-wins: `title`, `custom.<field id>` or `checklist.<item id>`.
 
@@ -8,6 +9,12 @@ export function flattenChanges({ custom, ...changes }: FieldValues): FieldValues
   return Object.fromEntries(
     [...Object.entries(changes), ...customEntries].filter(([, value]) => value !== undefined),
   );
+}
+
+/** Returns the entity's fields among `input`, by field path. */
+export function getFieldChanges(entityName: EntityName, input: FieldValues): FieldValues {
+  const { shape } = getEntityDefinition(entityName).schema;
+  return flattenChanges(pickBy(input, (_value, field) => field in shape && field !== 'updated_at'));
 }
 
 export function listFieldPaths({ checklist = [], ...values }: FieldValues): string[] {

@@ -101,6 +101,10 @@ export async function startTestServer(
     sentMails,
     sentPushMessages,
     anonymous: createApiClient(url),
+    async signIn({ email, password }) {
+      const { body: tokens } = await createApiClient(url).post('/auth/signin', { email, password });
+      return { ...createApiClient(url, tokens.access_token), tokens };
+    },
     /** Creates an organisation with one signed-in member per role. */
     async createOrganisation(values: Partial<Organisation> = {}) {
       const id = await insertOrganisation(services.ownerDb, values);

@@ -21,7 +21,7 @@ import {
   type WriteAction,
 } from '@throughline/domain/entities';
 import { createNotFoundError, DomainError } from '@throughline/domain/errors';
-import { applyFieldPaths, flattenChanges } from '@throughline/domain/fieldPaths';
+import { applyFieldPaths, getFieldChanges } from '@throughline/domain/fieldPaths';
 import { assertCanWrite } from '@throughline/domain/permissions';
 import { isEqual, pickBy } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -30,7 +30,7 @@ import { getUntypedDatabase, toColumnEntry, toEntities } from './columns';
 import { createOverwriteNotices, recordActivity } from './history';
 import { getAggregateRootId, lockAggregate, lockAggregateOfStoredRecord } from './locks';
 import { assertReferencesExist, releaseReferences } from './references';
-import { deleteRows, getRecord, insertRows, selectRecords, updateRows } from './repository';
+import { deleteRows, insertRows, selectRecords, updateRows } from './repository';
 import { type CompletedWrite, getResource } from './resource';
 
 export interface LockedRecord<Name extends EntityName> {
@@ -87,12 +87,6 @@ function createFieldWrite(
     member_id: context.actor.id,
     version: (previous?.version ?? 0) + 1,
   };
-}
-
-/** Returns the entity's fields among `input`, by field path. */
-function getFieldChanges(entityName: EntityName, input: FieldValues): FieldValues {
-  const { shape } = getEntityDefinition(entityName).schema;
-  return flattenChanges(pickBy(input, (_value, field) => field in shape && field !== 'updated_at'));
 }
 
 function describeWrite(previous: AnyEntity | null, current: AnyEntity | null): CompletedWrite<AnyEntity> {

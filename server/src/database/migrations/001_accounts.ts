@@ -27,7 +27,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       is_superseded boolean not null default false,
       expires_at timestamptz(3) not null
     );
-    create index on refresh_tokens (user_id, chain_id);`.execute(db);
+    create index on refresh_tokens (user_id);
+    create index on refresh_tokens (chain_id);`.execute(db);
   await enableTenantPolicy(db, 'organisations', 'id');
 
   await createEntityTable(

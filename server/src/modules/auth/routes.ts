@@ -1,8 +1,8 @@
-import { refreshTokenSchema, signInSchema, tokensSchema } from '@throughline/domain/accounts';
+import { refreshTokenSchema, signInSchema, signOutSchema, tokensSchema } from '@throughline/domain/accounts';
 import { registerAccountRoute } from '../../http/routes';
 import type { ServerModule } from '../serverModule';
 import { signIn } from './service';
-import { revokeRefreshToken, rotateRefreshToken } from './tokens';
+import { revokeSession, rotateRefreshToken } from './tokens';
 
 export const PUBLIC_POST = { method: 'POST', isPublic: true } as const;
 
@@ -29,11 +29,11 @@ export const authModule: ServerModule = {
       {
         ...PUBLIC_POST,
         url: '/auth/signout',
-        summary: 'Revoke a refresh token',
-        body: refreshTokenSchema,
+        summary: 'Sign out',
+        body: signOutSchema,
         statusCode: 204,
       },
-      (services, { body }) => revokeRefreshToken(services, body.refresh_token),
+      (services, { body }) => revokeSession(services, body),
     );
   },
 };

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { Tokens } from '@throughline/domain/accounts';
+import type { SessionReference, Tokens } from '@throughline/domain/accounts';
 import { MILLISECONDS_PER_DAY } from '@throughline/domain/dates';
 import { DomainError } from '@throughline/domain/errors';
 import type { Selectable } from 'kysely';
@@ -38,8 +38,12 @@ export async function issueTokens(
 }
 
 /** Locks the token's account, which serialises rotation with revocation, then loads the token. */
-async function lockRefreshToken(db: Database, refreshToken: string): Promise<StoredToken | undefined> {
-  const tokenQuery = db.selectFrom('refresh_tokens').where('token_hash', '=', hashSecret(refreshToken));
+async function lockRefreshToken(db: Database, session: SessionReference): Promise<StoredToken | undefined> {
+  const [column, value] =
+    'refresh_token' in session
+      ? (['token_hash', hashSecret(session.refresh_token)] as const)
+      : (['chain_id', session.session_id] as const);
+  const tokenQuery = db.selectFrom('refresh_tokens').where(column, '=', value).limit(1);
   await db
     .selectFrom('users')
     .select('id')
@@ -60,7 +64,7 @@ async function revokeChain(db: Database, token: StoredToken): Promise<void> {
 /** A token stays valid until a successor has been used. Reuse after that revokes its chain. */
 export async function rotateRefreshToken(services: Services, refreshToken: string): Promise<Tokens> {
   const tokens = await services.ownerDb.transaction().execute(async (db) => {
-    const token = await lockRefreshToken(db, refreshToken);
+    const token = await lockRefreshToken(db, { refresh_token: refreshToken });
     if (!token || token.expires_at <= services.clock.now().toISOString()) return undefined;
     if (token.is_superseded) return revokeChain(db, token);
     await db
@@ -78,10 +82,10 @@ export async function rotateRefreshToken(services: Services, refreshToken: strin
   return tokens;
 }
 
-/** Ends the sign-in that `refreshToken` belongs to, and clears the account's push token. */
-export async function revokeRefreshToken({ ownerDb }: Services, refreshToken: string): Promise<void> {
+/** Revokes the refresh tokens of one sign-in, and clears the account's push token. */
+export async function revokeSession({ ownerDb }: Services, session: SessionReference): Promise<void> {
   await ownerDb.transaction().execute(async (db) => {
-    const token = await lockRefreshToken(db, refreshToken);
+    const token = await lockRefreshToken(db, session);
     if (!token) return;
     await revokeChain(db, token);
     await db.updateTable('members').set({ push_token: null }).where('user_id', '=', token.user_id).execute();
