@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type ColorName, sizes } from '../../theme';
+import type { IconName } from '../../theme/appearances';
+import { Icon } from './Icon';
+import { Inline, Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  title: string;
+  subtitle?: ReactNode;
+  titleColor?: ColorName;
+  titleSize?: 14 | 16;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** Shown instead of an icon, for example an avatar. */
+  leading?: ReactNode;
+  /** Shown before the chevron. */
+  badge?: ReactNode;
+  /** A value. It replaces the chevron of a pressable row; null hides the chevron. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable area, such as an IconButton. */
+  leadingControl?: ReactNode;
+  trailingControl?: ReactNode;
+  onPress?(): unknown;
+  testID?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  titleSize,
+  icon,
+  iconColor,
+  leading,
+  badge,
+  trailing,
+  leadingControl,
+  trailingControl,
+  onPress,
+  testID,
+}: RowProps): ReactNode {
+  const style = [
+    styles.content,
+    leadingControl ? { paddingLeft: 0 } : null,
+    trailingControl ? { paddingRight: 0 } : null,
+  ];
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
+      <Stack gap={0} grow>
+        <Text size={titleSize} color={titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text size={12} color="textMuted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Stack>
+      {badge}
+      {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+    </>
+  );
+  return (
+    <Inline gap={2} style={styles.row} testID={testID}>
+      {leadingControl}
+      {onPress ? (
+        <Touchable onPress={onPress} style={style}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={style}>{content}</View>
+      )}
+      {trailingControl}
+    </Inline>
+  );
+}
+
+interface PropertyRowProps extends Pick<RowProps, 'icon' | 'onPress'> {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  /** Shown before the value, for example an avatar. */
+  valuePrefix?: ReactNode;
+}
+
+/** A labelled value in a detail screen. With `onPress` it opens the value's editor. */
+export function PropertyRow({
+  label,
+  value,
+  valueColor,
+  valuePrefix,
+  ...props
+}: PropertyRowProps): ReactNode {
+  const trailing = (
+    <Inline style={styles.value}>
+      {valuePrefix}
+      <Text size={14} color={valueColor} align="right" numberOfLines={3}>
+        {value}
+      </Text>
+    </Inline>
+  );
+  return <Row {...props} title={label} titleSize={14} titleColor="textMuted" trailing={trailing} />;
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 4 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '58%' },
+});

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { type ColorName, colors, fonts, type FontSize, type FontWeight, lineHeights } from '../../theme';
+
+export const MAX_FONT_SCALE = 1.5;
+
+export interface TextProps extends NativeTextProps {
+  size?: FontSize;
+  weight?: FontWeight;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the remaining width of a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  size = 16,
+  weight = 'regular',
+  color = 'text',
+  align,
+  grow,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const textStyle = {
+    fontSize: size,
+    lineHeight: lineHeights[size],
+    fontFamily: fonts[weight],
+    color: colors[color],
+    textAlign: align,
+    flexShrink: 1,
+  };
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[textStyle, grow && { flex: 1 }, style]}
+    />
+  );
+}

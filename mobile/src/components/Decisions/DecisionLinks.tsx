@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function DecisionLinks(_props: { initiativeId: string }): ReactNode {
+  return null; // UNBUILT
+}

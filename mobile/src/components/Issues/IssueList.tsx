@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function IssueList(_props: { initiativeId?: string; ownerId?: string }): ReactNode {
+  return null; // UNBUILT
+}

@@ -1,0 +1,4 @@
+export * from './Header';
+export * from './RecordScreen';
+export * from './Screen';
+export * from './ScrollContent';

@@ -1,0 +1,49 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { ConfirmProvider } from '../components/Layout/ConfirmProvider';
+import { ToastHost } from '../components/Layout/ToastHost';
+import { useAppSelector } from '../hooks/useSession';
+import type { RootState } from '../store';
+import { navigationTheme } from '../theme/libraryThemes';
+import { noMembershipScreens, signedOutScreens } from '../views/Account/screens';
+import { createLinking } from './linking';
+import type { ScreenDefinition, StackParams } from './routes';
+import { memberScreens } from './screens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const SCREENS_BY_ACCESS = {
+  signedOut: signedOutScreens,
+  noMembership: noMembershipScreens,
+  member: [{ name: 'Tabs', path: '', component: Tabs }, ...memberScreens],
+} satisfies Record<string, ScreenDefinition[]>;
+
+function selectAccess({ session }: RootState): keyof typeof SCREENS_BY_ACCESS {
+  if (session.status !== 'signed_in') return 'signedOut';
+  return session.account?.member ? 'member' : 'noMembership';
+}
+
+export function RootNavigator(): ReactNode {
+  const access = useAppSelector(selectAccess);
+  const screens = SCREENS_BY_ACCESS[access];
+  // The key ends every open screen, sheet, dialog and toast together with the access that they needed.
+  return (
+    <NavigationContainer
+      key={access}
+      theme={navigationTheme}
+      linking={createLinking(screens)}
+      documentTitle={{ enabled: false }}
+    >
+      <ConfirmProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {screens.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </ConfirmProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

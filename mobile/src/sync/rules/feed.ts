@@ -1,0 +1,3 @@
+import type { WriteRules } from './writeRules';
+
+export const feedRules: WriteRules = {};

@@ -1,0 +1,19 @@
+import { type CalendarDate, countDaysBetween } from '@throughline/domain/dates';
+import type { Task } from '@throughline/domain/entities';
+import { isTaskOverdue } from '@throughline/domain/tasks';
+import type { ColorName } from '../theme';
+import { formatCount, formatRelativeDate } from './format';
+
+/** "2 days late", "Today", "15 Jan" or "No due date", with the colour of its urgency. */
+export function describeDueDate(
+  task: Pick<Task, 'status' | 'due'>,
+  currentDate: CalendarDate,
+): { label: string; color: ColorName } {
+  if (!task.due) return { label: 'No due date', color: 'textMuted' };
+  if (isTaskOverdue(task, currentDate))
+    return { label: `${formatCount(countDaysBetween(task.due, currentDate), 'day')} late`, color: 'error' };
+  return {
+    label: formatRelativeDate(task.due, currentDate),
+    color: task.due === currentDate && task.status !== 'done' ? 'warning' : 'textMuted',
+  };
+}
