@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './support/chromium';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  outputDir: '../test-results',
+  globalSetup: ['../server/test/createTemplateDatabase.ts', './support/serveApp.ts'],
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});
