@@ -1,0 +1,91 @@
+import { countBy, groupBy } from 'es-toolkit';
+import { matchesCustomFilters } from './customValues';
+import {
+  type CustomField,
+  type Health,
+  HEALTH_LEVELS,
+  type Initiative,
+  type InitiativeStatus,
+  type OrgUnit,
+} from './entities';
+import type { CustomValues } from './fields';
+import { flattenUnitTree, listSubtreeIds } from './orgUnits';
+
+/** A null or absent filter matches every initiative. */
+export interface PortfolioFilters {
+  /** Includes the unit's descendants. */
+  org_unit_id?: string | null;
+  status?: InitiativeStatus | null;
+  owner_id?: string | null;
+  health?: Health | null;
+  /** The required option of each choice field, by field id. */
+  custom?: CustomValues;
+}
+
+export interface UnitGroup {
+  unit: OrgUnit;
+  depth: number;
+  /** Those of the unit and of its descendants. */
+  initiatives: Initiative[];
+}
+
+const compareNames = new Intl.Collator().compare;
+
+/** The health that lists and totals use. A closed initiative has none. */
+export function getReportedHealth({ status, health }: Pick<Initiative, 'status' | 'health'>): Health | null {
+  return status === 'closed' ? null : health;
+}
+
+/** Higher is worse. No health ranks below green. */
+export function getHealthRank(health: Health | null): number {
+  return health ? HEALTH_LEVELS.indexOf(health) : -1;
+}
+
+export function countByHealth(initiatives: readonly Initiative[]): Record<Health | 'closed', number> {
+  const counts: Partial<Record<Health | 'closed', number>> = countBy(
+    initiatives,
+    (initiative) => getReportedHealth(initiative) ?? 'closed',
+  );
+  return { green: 0, amber: 0, red: 0, closed: 0, ...counts };
+}
+
+export function filterInitiatives(
+  initiatives: readonly Initiative[],
+  filters: PortfolioFilters,
+  { units, customFields }: { units: readonly OrgUnit[]; customFields: readonly CustomField[] },
+): Initiative[] {
+  const unitIds = filters.org_unit_id && new Set<string | null>(listSubtreeIds(units, filters.org_unit_id));
+  const filterFields = customFields.filter(({ entity, archived }) => entity === 'initiative' && !archived);
+  return initiatives.filter(
+    (initiative) =>
+      (!unitIds || unitIds.has(initiative.org_unit_id)) &&
+      (!filters.status || initiative.status === filters.status) &&
+      (!filters.owner_id || initiative.owner_id === filters.owner_id) &&
+      (!filters.health || getReportedHealth(initiative) === filters.health) &&
+      matchesCustomFilters(filterFields, initiative.custom, filters.custom ?? {}),
+  );
+}
+
+/** Worst health first and closed last, then by name. */
+export function sortInitiatives(initiatives: readonly Initiative[]): Initiative[] {
+  return [...initiatives].sort(
+    (first, second) =>
+      getHealthRank(getReportedHealth(second)) - getHealthRank(getReportedHealth(first)) ||
+      compareNames(first.name, second.name),
+  );
+}
+
+/** Lists the unit tree depth first, each unit with the initiatives of its subtree. */
+export function groupInitiativesByUnit(
+  initiatives: readonly Initiative[],
+  units: readonly OrgUnit[],
+): UnitGroup[] {
+  const initiativesByUnitId = groupBy(initiatives, (initiative) => initiative.org_unit_id ?? '');
+  const pathGroups: UnitGroup[] = [];
+  return flattenUnitTree(units).map(({ unit, depth }) => {
+    const group = { unit, depth, initiatives: [] };
+    pathGroups.splice(depth, Infinity, group);
+    for (const pathGroup of pathGroups) pathGroup.initiatives.push(...(initiativesByUnitId[unit.id] ?? []));
+    return group;
+  });
+}
