@@ -1,11 +1,77 @@
 import type { CustomField } from '@throughline/domain/entities';
-import type { CustomValues } from '@throughline/domain/fields';
-import type { ReactNode } from 'react';
+import { type CustomValues, customValuesSchema, dateSchema } from '@throughline/domain/fields';
+import { type ReactNode, useState } from 'react';
+import { z } from 'zod';
+import { useZodForm } from '../../hooks/useZodForm';
+import { formatDate, formatNumber } from '../../utils/format';
+import { PropertyRow, SelectSheet } from '../Common';
+import { FormSheet } from '../Form';
+import { CustomFieldInput } from './CustomFieldInputs';
+import { FIELD_TYPE_ICONS, listChoiceOptions } from './fieldTypes';
 
-export function CustomFieldRow(_props: {
+const valueFormSchema = z.object({ custom: customValuesSchema });
+
+interface ValueSheetProps {
+  field: CustomField;
+  value: CustomValues[string];
+  onChange(changes: CustomValues): Promise<unknown>;
+  onClose(): void;
+}
+
+function ChoiceSheet({ field, value, onChange, onClose }: ValueSheetProps): ReactNode {
+  return (
+    <SelectSheet
+      title={field.label}
+      options={listChoiceOptions(field)}
+      value={value as string | null}
+      emptyLabel="Not set"
+      onSelect={(option) => option !== value && onChange({ [field.id]: option })}
+      onClose={onClose}
+    />
+  );
+}
+
+function InputSheet({ field, value, onChange, onClose }: ValueSheetProps): ReactNode {
+  const form = useZodForm({
+    schema: valueFormSchema,
+    defaultValues: { custom: { [field.id]: value } },
+    onSubmit: async (_values, changes) => changes.custom && onChange(changes.custom),
+  });
+  return (
+    <FormSheet title={field.label} form={form} onClose={onClose}>
+      <CustomFieldInput control={form.control} field={field} isStandalone />
+    </FormSheet>
+  );
+}
+
+function formatCustomValue(field: CustomField, value: string | number): string {
+  if (typeof value === 'number') return formatNumber(value, 6);
+  return field.type === 'date' && dateSchema.safeParse(value).success ? formatDate(value) : value;
+}
+
+interface CustomFieldRowProps {
   field: CustomField;
   values: CustomValues;
+  /** Receives only the edited key. Without it the row is read-only. */
   onChange?(changes: CustomValues): Promise<unknown>;
-}): ReactNode {
-  return null; // UNBUILT
+}
+
+export function CustomFieldRow({ field, values, onChange }: CustomFieldRowProps): ReactNode {
+  const [isEditing, setIsEditing] = useState(false);
+  const value = values[field.id] ?? null;
+  const ValueSheet = field.type === 'choice' ? ChoiceSheet : InputSheet;
+  return (
+    <>
+      <PropertyRow
+        icon={FIELD_TYPE_ICONS[field.type]}
+        label={field.label}
+        value={value === null ? 'Not set' : formatCustomValue(field, value)}
+        valueColor={value === null ? 'textMuted' : 'text'}
+        onPress={onChange && (() => setIsEditing(true))}
+      />
+      {isEditing && onChange && (
+        <ValueSheet field={field} value={value} onChange={onChange} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  );
 }
