@@ -1,5 +1,7 @@
-import { clamp } from 'es-toolkit';
-import type { Indicator } from './entities';
+import { clamp, sortBy } from 'es-toolkit';
+import { addDays, type CalendarDate } from './dates';
+import type { CreateInput, Indicator, Initiative, Measurement } from './entities';
+import { createValidationError, DomainError } from './errors';
 
 const MAX_ATTAINMENT = 200;
 
@@ -23,4 +25,59 @@ export function evaluateIndicator({
   const isTargetMet = isHigherBetter ? latestValue >= target : latestValue <= target;
   const attainment = Math.round(calculateRawAttainment(latestValue, target, isHigherBetter));
   return { attainment: clamp(attainment, 0, isTargetMet ? MAX_ATTAINMENT : 99), is_target_met: isTargetMet };
+}
+
+/** Oldest first. The last is the latest: the greatest `measured_on` and, on a tie, the one entered last. */
+export function sortMeasurements<Item extends Pick<Measurement, 'measured_on' | 'created_at'>>(
+  measurements: readonly Item[],
+): Item[] {
+  return sortBy(measurements, ['measured_on', 'created_at']);
+}
+
+/** Tomorrow is accepted, because a device can be a day ahead of the organisation's time zone. */
+export function assertMeasurementDate(measuredOn: CalendarDate, currentDate: CalendarDate): void {
+  if (measuredOn <= addDays(currentDate, 1)) return;
+  throw createValidationError({ measured_on: 'The date cannot be later than tomorrow' });
+}
+
+/** Returns the percentage of the budget used, above 100 for any overspend. Null without a spend or a budget. */
+export function calculateBudgetShare(spend: number | null, budget: number | null): number | null {
+  if (spend === null || !budget) return null;
+  return Math.max(Math.round((spend * 100) / budget), spend > budget ? 101 : 0);
+}
+
+/** The values that the spend indicator of `initiative` always has. */
+export function getSpendIndicatorValues(
+  initiative: Pick<Initiative, 'budget'>,
+): Pick<Indicator, 'target' | 'higher_is_better'> {
+  return { target: initiative.budget ?? 0, higher_is_better: false };
+}
+
+export function createSpendIndicatorInput(
+  initiative: Pick<Initiative, 'id' | 'budget'>,
+  currency: string,
+): CreateInput<'indicator'> {
+  const values = getSpendIndicatorValues(initiative);
+  return { ...values, initiative_id: initiative.id, name: 'Spend', kind: 'KFI', unit: currency };
+}
+
+export function assertSpendIndicator(
+  indicator: Pick<Indicator, 'id' | 'initiative_id' | 'kind'>,
+  initiativeId: string,
+): void {
+  if (indicator.kind === 'KFI' && indicator.initiative_id === initiativeId) return;
+  throw new DomainError(
+    'invalid_reference',
+    `spend indicator ${indicator.id} must be a KFI of initiative ${initiativeId}`,
+    { entity_type: 'indicator' },
+  );
+}
+
+/** Returns the fields of `indicator` that follow from its latest value and from its initiative's budget. */
+export function deriveIndicatorFields(
+  indicator: Indicator,
+  initiative: Pick<Initiative, 'spend_indicator_id' | 'budget'> | undefined,
+): Partial<Indicator> {
+  const spendValues = initiative?.spend_indicator_id === indicator.id && getSpendIndicatorValues(initiative);
+  return { ...spendValues, ...evaluateIndicator({ ...indicator, ...spendValues }) };
 }

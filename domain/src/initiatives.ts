@@ -1,8 +1,10 @@
-import type { CalendarDate } from './dates';
+import { type CalendarDate, countDaysBetween, toLocalCalendarDate } from './dates';
 import type { Health, HealthReason, Initiative } from './entities';
 import { createValidationError } from './errors';
+import type { Actor } from './permissions';
 
 const MAX_OVERDUE_PERCENT = 20;
+const STATUS_UPDATE_INTERVAL_DAYS = 14;
 
 export function calculateProgress(doneTaskCount: number, taskCount: number): number {
   return taskCount === 0 ? 0 : Math.round((doneTaskCount * 100) / taskCount);
@@ -41,4 +43,34 @@ export function evaluateHealth(
 export function assertDateOrder(initiative: Pick<Initiative, 'start_date' | 'end_date'>): void {
   if (initiative.end_date >= initiative.start_date) return;
   throw createValidationError({ end_date: 'End date must be on or after the start date' });
+}
+
+/** The interval runs from the last status update, or from the start date where that is later. */
+export function isStatusUpdateDue(
+  initiative: Pick<Initiative, 'status' | 'start_date' | 'last_status_update_at'>,
+  currentDate: CalendarDate,
+): boolean {
+  const { status, start_date: startDate, last_status_update_at: lastUpdateAt } = initiative;
+  const lastUpdateDate = lastUpdateAt ? toLocalCalendarDate(new Date(lastUpdateAt)) : startDate;
+  return (
+    status === 'active' &&
+    [startDate, lastUpdateDate].every(
+      (date) => countDaysBetween(date, currentDate) >= STATUS_UPDATE_INTERVAL_DAYS,
+    )
+  );
+}
+
+/** Counts weeks from the start date. Returns null for a `currentDate` outside the schedule. */
+export function getScheduleWeek(
+  { start_date: startDate, end_date: endDate }: Pick<Initiative, 'start_date' | 'end_date'>,
+  currentDate: CalendarDate,
+): { week: number; weekCount: number } | null {
+  if (currentDate < startDate || currentDate > endDate) return null;
+  const getWeek = (date: CalendarDate): number => Math.floor(countDaysBetween(startDate, date) / 7) + 1;
+  return { week: getWeek(currentDate), weekCount: getWeek(endDate) };
+}
+
+/** The one exception to the week lock: an admin can delete an initiative that has locked time entries. */
+export function canDeleteTimeEntries(actor: Pick<Actor, 'role'>, hasLockedEntries: boolean): boolean {
+  return !hasLockedEntries || actor.role === 'admin';
 }

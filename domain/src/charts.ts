@@ -1,0 +1,132 @@
+import { extent, nice, range, ticks } from 'd3-array';
+import { clamp, round, sortBy } from 'es-toolkit';
+import { type CalendarDate, fromDayNumber, toDayNumber } from './dates';
+
+// Chart geometry for the app and the PDF reports. Coordinates are relative to the top left of the plot area.
+
+const MIN_VALUE_TICK_SPACING = 40;
+const MIN_DATE_TICK_SPACING = 80;
+const DAY_STEPS = [1, 2, 7, 14];
+const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 300, 600];
+const MAX_MONTH_STEP = 1200;
+const MEAN_DAYS_PER_MONTH = 30.44;
+/** The day number of 1970-01-05. Weekly ticks fall on Mondays. */
+const FIRST_MONDAY = 4;
+
+type Interval = readonly [number, number];
+
+export interface ChartPoint {
+  date: CalendarDate;
+  value: number;
+}
+
+export interface PlottedPoint extends ChartPoint {
+  x: number;
+  y: number;
+}
+
+export interface DateTick {
+  date: CalendarDate;
+  x: number;
+  /** The label that identifies the tick: "5 Jan", "Jan" or "Jan 2027". */
+  format: 'day' | 'month' | 'monthYear';
+}
+
+export interface ChartInput {
+  /** In any order. Points of one date keep their order. */
+  points: readonly ChartPoint[];
+  width: number;
+  height: number;
+  target?: number | null;
+  /** Further positions that both axes must cover. */
+  extraPoints?: readonly ChartPoint[];
+}
+
+export interface ChartGeometry {
+  /** In date order. */
+  points: PlottedPoint[];
+  /** SVG path data, empty for fewer than two points. */
+  linePath: string;
+  /** The area between the line and zero, or the axis end nearest to zero. */
+  areaPath: string;
+  targetY: number | null;
+  valueTicks: { value: number; y: number }[];
+  dateTicks: DateTick[];
+  plotPoint(point: ChartPoint): PlottedPoint;
+}
+
+/** Maps `value` onto `[0, length]`. An interval of zero size maps to the centre. */
+function scaleValue(value: number, [start, end]: Interval, length: number): number {
+  return round((start === end ? 0.5 : (value - start) / (end - start)) * length, 2);
+}
+
+function getValueInterval(values: readonly number[], tickCount: number): Interval {
+  const [minimum = 0, maximum = 0] = extent(values);
+  if (minimum !== maximum) return nice(minimum, maximum, tickCount);
+  return minimum === 0 ? [0, 1] : nice(Math.min(0, minimum * 2), Math.max(0, maximum * 2), tickCount);
+}
+
+function toMonthNumber(dayNumber: number): number {
+  const date = fromDayNumber(dayNumber);
+  return Number(date.slice(0, 4)) * 12 + Number(date.slice(5, 7)) - 1;
+}
+
+function getMonthStart(monthNumber: number): CalendarDate {
+  return `${Math.floor(monthNumber / 12)}-${String((monthNumber % 12) + 1).padStart(2, '0')}-01`;
+}
+
+/** Chooses the smallest calendar step whose labels do not overlap. With room for only one, labels both ends. */
+function listDateTicks([firstDay, lastDay]: Interval, width: number): Omit<DateTick, 'x'>[] {
+  const dayCount = lastDay - firstDay;
+  const minStepDays = (dayCount * MIN_DATE_TICK_SPACING) / width;
+  const dayStep = DAY_STEPS.find((step) => step >= minStepDays);
+  const monthStep = MONTH_STEPS.find((step) => step * MEAN_DAYS_PER_MONTH >= minStepDays) ?? MAX_MONTH_STEP;
+  const dates = dayStep
+    ? range(firstDay, lastDay + 1)
+        .filter((day) => (day - FIRST_MONDAY) % dayStep === 0)
+        .map(fromDayNumber)
+    : range(toMonthNumber(firstDay - 1) + 1, toMonthNumber(lastDay) + 1)
+        .filter((month) => month % monthStep === 0)
+        .map(getMonthStart);
+  const isStepUsable = dates.length > 1 || dayCount === 0;
+  const format = dayCount >= 365 ? 'monthYear' : isStepUsable && !dayStep ? 'month' : 'day';
+  return (isStepUsable ? dates : [firstDay, lastDay].map(fromDayNumber)).map((date) => ({ date, format }));
+}
+
+export function createLinePath(points: readonly { x: number; y: number }[]): string {
+  return points.length < 2 ? '' : `M${points.map(({ x, y }) => `${x},${y}`).join('L')}`;
+}
+
+export function calculateChartGeometry({
+  points,
+  width,
+  height,
+  target = null,
+  extraPoints = [],
+}: ChartInput): ChartGeometry {
+  const allPoints = [...points, ...extraPoints];
+  const tickCount = Math.max(2, Math.floor(height / MIN_VALUE_TICK_SPACING));
+  const valueInterval = getValueInterval(allPoints.map(({ value }) => value).concat(target ?? []), tickCount);
+  const [firstDay = 0, lastDay = 0] = extent(allPoints, ({ date }) => toDayNumber(date));
+  const getX = (date: CalendarDate): number => scaleValue(toDayNumber(date), [firstDay, lastDay], width);
+  const getY = (value: number): number => round(height - scaleValue(value, valueInterval, height), 2);
+  const plotPoint = ({ date, value }: ChartPoint): PlottedPoint => ({
+    date,
+    value,
+    x: getX(date),
+    y: getY(value),
+  });
+
+  const plottedPoints = sortBy(points, ['date']).map(plotPoint);
+  const linePath = createLinePath(plottedPoints);
+  const dateTicks = allPoints.length === 0 ? [] : listDateTicks([firstDay, lastDay], width);
+  return {
+    points: plottedPoints,
+    linePath,
+    areaPath: linePath && `${linePath}V${clamp(getY(0), 0, height)}H${plottedPoints[0]?.x}Z`,
+    targetY: target === null ? null : getY(target),
+    valueTicks: ticks(...valueInterval, tickCount).map((value) => ({ value, y: getY(value) })),
+    dateTicks: dateTicks.map((tick) => ({ ...tick, x: getX(tick.date) })),
+    plotPoint,
+  };
+}

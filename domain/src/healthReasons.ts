@@ -1,0 +1,48 @@
+import type { HealthReason, Indicator, Initiative, Issue } from './entities';
+
+/** The records that health reasons point to, by id. A missing record gives a general sentence. */
+export interface HealthCauses {
+  issues: Readonly<Record<string, Pick<Issue, 'title'> | undefined>>;
+  indicators: Readonly<Record<string, Pick<Indicator, 'name' | 'attainment'> | undefined>>;
+}
+
+export const HEALTH_BY_REASON_CODE = {
+  critical_issue: 'red',
+  end_date_passed: 'red',
+  kpi_missed: 'amber',
+  tasks_overdue: 'amber',
+} as const;
+
+export function listHealthCauseIds(
+  initiatives: readonly Pick<Initiative, 'health_reasons'>[],
+  code: HealthReason['code'],
+): string[] {
+  return initiatives.flatMap((initiative) =>
+    initiative.health_reasons.flatMap((reason) => (reason.code === code && reason.target_id) || []),
+  );
+}
+
+/** Returns a reason in the users' words, such as "Contract coverage is at 80% of target". */
+export function describeHealthReason(
+  { code, target_id: targetId = '' }: HealthReason,
+  initiative: Pick<Initiative, 'task_count' | 'overdue_task_count'>,
+  { issues, indicators }: HealthCauses,
+): string {
+  switch (code) {
+    case 'critical_issue': {
+      const issue = issues[targetId];
+      return issue ? `Critical issue: ${issue.title}` : 'A critical issue is open';
+    }
+    case 'end_date_passed':
+      return 'The end date has passed';
+    case 'kpi_missed': {
+      const { name = 'A KPI', attainment } = indicators[targetId] ?? {};
+      return attainment ? `${name} is at ${attainment}% of target` : `${name} misses its target`;
+    }
+    case 'tasks_overdue': {
+      const { overdue_task_count: overdueCount, task_count: taskCount } = initiative;
+      if (taskCount === 1) return 'The only task is overdue';
+      return `${overdueCount} of ${taskCount} tasks ${overdueCount === 1 ? 'is' : 'are'} overdue`;
+    }
+  }
+}
