@@ -1,8 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Task, TaskPlacement, TaskStatus } from '@throughline/domain/entities';
+import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
+import { truncateText } from '@throughline/domain/text';
+import { formatCount } from '../utils/format';
+import { showToast } from '../utils/toast';
+import { useConfirm } from './useConfirm';
 import { useWrites } from './useSession';
 
-/** Returns the one action that changes a task's status or position. */
-export function useMoveTask(): (task: Task, status: TaskStatus, placement?: TaskPlacement) => Promise<void> {
+const MAX_TITLE_LENGTH = 40;
+
+/** Several tasks keep their order. Without `placement`, a task goes last, or stays if it already has `status`. */
+type MoveTask = (
+  tasks: Task | readonly Task[],
+  status: TaskStatus,
+  placement?: TaskPlacement,
+) => Promise<void>;
+
+/** Returns the one action that changes a task's status or position. It offers Undo, and an issue for a blocked task. */
+export function useMoveTask(): MoveTask {
   const writes = useWrites();
-  return (task, status, placement) => writes.updateRecord('task', task.id, { status, ...placement });
+  const navigation = useNavigation();
+  const confirmAction = useConfirm();
+
+  async function restoreTasks(tasks: readonly Task[]): Promise<void> {
+    for (const { id, status, position } of tasks)
+      await writes.updateRecord('task', id, { status, preferred_position: position });
+  }
+
+  async function offerIssue(subject: string, initiativeId: string, taskId?: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Raise an issue?',
+      message: `Say what is blocking ${subject}, so that someone can resolve it.`,
+      confirmLabel: 'Raise issue',
+      cancelLabel: 'Not now',
+    });
+    if (isConfirmed) navigation.navigate('IssueEditor', { initiativeId, taskId });
+  }
+
+  return async (tasks, status, placement) => {
+    const movedTasks = [tasks].flat().filter((task) => placement || task.status !== status);
+    const [firstTask] = movedTasks;
+    if (!firstTask) return;
+    for (const task of movedTasks) await writes.updateRecord('task', task.id, { status, ...placement });
+
+    const isSingleTask = movedTasks.length === 1;
+    const subject = isSingleTask
+      ? `“${truncateText(firstTask.title, MAX_TITLE_LENGTH)}”`
+      : formatCount(movedTasks.length, 'task');
+    const isReordered = firstTask.status === status;
+    showToast(isReordered ? `Reordered ${subject}` : `Moved ${subject} to ${TASK_STATUS_LABELS[status]}`, {
+      tone: status === 'done' && !isReordered ? 'success' : 'info',
+      action: { label: 'Undo', onPress: () => restoreTasks(movedTasks) },
+    });
+    if (status === 'blocked' && !isReordered)
+      void offerIssue(subject, firstTask.initiative_id, isSingleTask ? firstTask.id : undefined);
+  };
 }
