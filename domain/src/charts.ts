@@ -4,6 +4,7 @@ import { type CalendarDate, fromDayNumber, toDayNumber } from './dates';
 
 // Chart geometry for the app and the PDF reports. Coordinates are relative to the top left of the plot area.
 
+const MIN_VALUE_TICK_COUNT = 3;
 const MIN_VALUE_TICK_SPACING = 40;
 const MIN_DATE_TICK_SPACING = 80;
 const DAY_STEPS = [1, 2, 7, 14];
@@ -42,6 +43,8 @@ export interface ChartInput {
   extraPoints?: readonly ChartPoint[];
 }
 
+type ValueAxisInput = Omit<ChartInput, 'width'>;
+
 export interface ChartGeometry {
   /** In date order. */
   points: PlottedPoint[];
@@ -60,10 +63,23 @@ function scaleValue(value: number, [start, end]: Interval, length: number): numb
   return round((start === end ? 0.5 : (value - start) / (end - start)) * length, 2);
 }
 
-function getValueInterval(values: readonly number[], tickCount: number): Interval {
+function getValueTickCount(height: number): number {
+  return Math.max(MIN_VALUE_TICK_COUNT, Math.floor(height / MIN_VALUE_TICK_SPACING));
+}
+
+/** A flat series is drawn halfway between zero and twice its value. */
+function getValueInterval({ points, extraPoints = [], target, height }: ValueAxisInput): Interval {
+  const values = [...points, ...extraPoints].map(({ value }) => value).concat(target ?? []);
   const [minimum = 0, maximum = 0] = extent(values);
-  if (minimum !== maximum) return nice(minimum, maximum, tickCount);
-  return minimum === 0 ? [0, 1] : nice(Math.min(0, minimum * 2), Math.max(0, maximum * 2), tickCount);
+  if (minimum === 0 && maximum === 0) return [0, 1];
+  const [start, end] =
+    minimum === maximum ? [Math.min(0, minimum * 2), Math.max(0, maximum * 2)] : [minimum, maximum];
+  return nice(start, end, getValueTickCount(height));
+}
+
+/** The values on the value axis. They do not depend on the width, so their labels can determine it. */
+export function listValueTicks(input: ValueAxisInput): number[] {
+  return ticks(...getValueInterval(input), getValueTickCount(input.height));
 }
 
 function toMonthNumber(dayNumber: number): number {
@@ -97,16 +113,10 @@ export function createLinePath(points: readonly { x: number; y: number }[]): str
   return points.length < 2 ? '' : `M${points.map(({ x, y }) => `${x},${y}`).join('L')}`;
 }
 
-export function calculateChartGeometry({
-  points,
-  width,
-  height,
-  target = null,
-  extraPoints = [],
-}: ChartInput): ChartGeometry {
+export function calculateChartGeometry(input: ChartInput): ChartGeometry {
+  const { points, width, height, target = null, extraPoints = [] } = input;
   const allPoints = [...points, ...extraPoints];
-  const tickCount = Math.max(2, Math.floor(height / MIN_VALUE_TICK_SPACING));
-  const valueInterval = getValueInterval(allPoints.map(({ value }) => value).concat(target ?? []), tickCount);
+  const valueInterval = getValueInterval(input);
   const [firstDay = 0, lastDay = 0] = extent(allPoints, ({ date }) => toDayNumber(date));
   const getX = (date: CalendarDate): number => scaleValue(toDayNumber(date), [firstDay, lastDay], width);
   const getY = (value: number): number => round(height - scaleValue(value, valueInterval, height), 2);
@@ -125,7 +135,7 @@ export function calculateChartGeometry({
     linePath,
     areaPath: linePath && `${linePath}V${clamp(getY(0), 0, height)}H${plottedPoints[0]?.x}Z`,
     targetY: target === null ? null : getY(target),
-    valueTicks: ticks(...valueInterval, tickCount).map((value) => ({ value, y: getY(value) })),
+    valueTicks: listValueTicks(input).map((value) => ({ value, y: getY(value) })),
     dateTicks: dateTicks.map((tick) => ({ ...tick, x: getX(tick.date) })),
     plotPoint,
   };

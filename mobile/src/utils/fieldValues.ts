@@ -20,6 +20,7 @@ import {
 import { upperFirst } from 'es-toolkit';
 import type { Tables } from '../store/tables';
 import { formatDate, formatMoney, formatNumber } from './format';
+import { DIRECTION_LABELS } from './indicatorFormat';
 
 export interface FormatContext {
   tables: Tables;
@@ -51,6 +52,7 @@ export function formatFieldValue(
   if (value === null || value === undefined) return '';
   if (Array.isArray(value))
     return value.map((item) => formatFieldValue(context, entityName, path, item)).join(', ');
+  if (path === 'higher_is_better') return DIRECTION_LABELS[value ? 'higher' : 'lower'];
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') {
     if (path.endsWith('hours')) return formatHours(value);

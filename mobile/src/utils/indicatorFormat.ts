@@ -3,6 +3,8 @@ import { calculateBudgetShare } from '@throughline/domain/indicators';
 import type { ColorName } from '../theme';
 import { formatCompactNumber, formatMoney, formatNumber } from './format';
 
+export const DIRECTION_LABELS = { higher: 'Higher is better', lower: 'Lower is better' };
+
 /** Intl accepts any three letters as a currency, so a code without a symbol, such as FTE, is treated as a word. */
 function hasCurrencySymbol(unit: string): boolean {
   return /^[A-Z]{3}$/.test(unit) && !formatMoney(0, unit).includes(unit);
@@ -16,6 +18,14 @@ export function formatIndicatorValue(value: number | null, unit: string, { isExa
     isExact || Math.abs(value) < 100 ? formatNumber(value, isExact ? 6 : 3) : formatCompactNumber(value);
   if (/^\p{Sc}$/u.test(unit)) return text.replace(/\p{Nd}/u, (digit) => unit + digit);
   return unit === '' || unit.startsWith('%') ? text + unit : `${text} ${unit}`;
+}
+
+/** Labels a value axis. It omits a unit that is a word, and uses exact values where compact ones would repeat. */
+export function formatIndicatorTicks(values: readonly number[], unit: string): string[] {
+  const tickUnit = unit.length === 1 || hasCurrencySymbol(unit) ? unit : '';
+  const labels = values.map((value) => formatIndicatorValue(value, tickUnit));
+  if (new Set(labels).size === labels.length) return labels;
+  return values.map((value) => formatIndicatorValue(value, tickUnit, { isExact: true }));
 }
 
 /** "80% of target" with its colour. The initiative's spend indicator shows the share of the budget used instead. */
