@@ -99,3 +99,17 @@ export function assertFullPlan(plan: Plan): void {
 export function isEligibleMember(member: Pick<Member, 'role' | 'active'>, minimumRole: Role): boolean {
   return member.active && hasRole(member, minimumRole);
 }
+
+/** Checks the new value of `field`, such as `assignee_id`. */
+export function assertMemberEligibility(
+  field: string,
+  member: Pick<Member, 'id' | 'role' | 'active'>,
+  minimumRole: Role,
+): void {
+  if (isEligibleMember(member, minimumRole)) return;
+  throw new DomainError(
+    'ineligible_member',
+    `${field} ${member.id} must be an active member with role ${minimumRole} or higher`,
+    { field, minimum_role: minimumRole },
+  );
+}

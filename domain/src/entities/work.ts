@@ -22,8 +22,13 @@ export const checklistItemSchema = z.strictObject({ id: idSchema, text: nameSche
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 export const newChecklistItemSchema = checklistItemSchema.partial({ id: true, done: true });
 
-/** Accepted beside a task's fields on create and update. `null` is first in the column. */
-export const taskPlacementSchema = z.object({ after_task_id: idSchema.nullable().optional() });
+/** Accepted beside a task's fields on create and update. */
+export const taskPlacementSchema = z.object({
+  /** `null` is first in the column. */
+  after_task_id: idSchema.nullable().optional(),
+  /** Restores an earlier `position` where `after_task_id` is absent. If another task has it, the task follows that one. */
+  preferred_position: z.number().min(-1e12).max(1e12).optional(),
+});
 export type TaskPlacement = z.infer<typeof taskPlacementSchema>;
 
 const taskFieldsDefinition = defineEntity({

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import type { SyncEngine } from '../sync/SyncEngine';
 
-/** Tells the current session about network and foreground changes. Returns the function that unsubscribes. */
+/** Tells the engine about network and foreground changes. Returns the function that unsubscribes. */
 export function subscribeToDeviceEvents(engine: SyncEngine, apiUrl: string): () => void {
   // The default reachability URL belongs to a third party, and says nothing about this server.
   NetInfo.configure({
@@ -12,8 +12,7 @@ export function subscribeToDeviceEvents(engine: SyncEngine, apiUrl: string): () 
     useNativeReachability: false,
   });
   const unsubscribeFromNetwork = NetInfo.addEventListener(({ isInternetReachable }) => {
-    if (typeof isInternetReachable === 'boolean')
-      engine.getSession()?.setNetworkReachable(isInternetReachable);
+    if (typeof isInternetReachable === 'boolean') engine.setNetworkReachable(isInternetReachable);
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state !== 'inactive') engine.getSession()?.setForeground(state === 'active');

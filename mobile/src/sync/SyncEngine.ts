@@ -51,7 +51,10 @@ export class SyncEngine {
   }
 
   /** Exchanges `credentials` for tokens, then loads the membership. */
-  async signIn(url: '/auth/signin' | '/auth/accept-invitation', credentials: object): Promise<void> {
+  async signIn(
+    url: '/auth/signin' | '/auth/accept-invitation' | '/auth/reset-password',
+    credentials: object,
+  ): Promise<void> {
     const tokens = await this.sendPublicRequest<Tokens>(url, credentials);
     // A late revocation would clear the push token that the new session registers.
     await this.sendRevocations();
@@ -62,7 +65,7 @@ export class SyncEngine {
     if (this.session === session) this.store.dispatch(updateSession({ status: 'signed_in' }));
   }
 
-  /** Erases the tokens, cache, queue and images. The server is told now, or at the next start or sign-in. */
+  /** Erases the tokens, cache, queue and images. The server is told as soon as it is reachable. */
   async signOut(): Promise<void> {
     const { storage, tokenStorage } = this.dependencies;
     const tokens = await tokenStorage.loadTokens();
@@ -73,6 +76,11 @@ export class SyncEngine {
     ]);
     await this.closeSession();
     void this.sendRevocations();
+  }
+
+  setNetworkReachable(isReachable: boolean): void {
+    if (this.session) this.session.setNetworkReachable(isReachable);
+    else if (isReachable) void this.sendRevocations();
   }
 
   private async openSession(tokens: Tokens): Promise<Session> {

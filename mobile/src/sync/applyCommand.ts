@@ -10,7 +10,8 @@ import {
 } from '@throughline/domain/entities';
 import { applyFieldPaths, getFieldChanges, readFieldPath } from '@throughline/domain/fieldPaths';
 import { calculateProgress } from '@throughline/domain/initiatives';
-import { mapValues, union, without } from 'es-toolkit';
+import { getLikes } from '@throughline/domain/posts';
+import { mapValues } from 'es-toolkit';
 import type { Command } from './commands';
 import { getWriteRules } from './rules';
 import type { TableDraft } from './TableDraft';
@@ -97,12 +98,6 @@ export function applyCommand(draft: TableDraft, command: Command): void {
       return writeChanges({ [itemPath]: null });
     case 'like':
     case 'unlike':
-      return draft.updateRecord('post', recordId, (post) => {
-        const memberIds =
-          kind === 'like'
-            ? union(post.liked_by_member_ids, [memberId])
-            : without(post.liked_by_member_ids, memberId);
-        return { liked_by_member_ids: memberIds, like_count: memberIds.length };
-      });
+      return draft.updateRecord('post', recordId, (post) => getLikes(post, memberId, kind === 'like'));
   }
 }

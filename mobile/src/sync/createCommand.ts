@@ -70,12 +70,10 @@ export function createCommand(context: SessionContext, input: CommandInput, sequ
   if (!record) throw createNotFoundError(entityName, recordId);
   const initiativeOwnerId =
     draftBefore.tables.initiative[getInitiativeId(entityName, record) ?? '']?.owner_id ?? null;
-  assertCanWrite(entityName, {
-    actor,
-    action: kind === 'create' || kind === 'delete' ? kind : 'update',
-    record: previous ?? record,
-    initiativeOwnerId,
-  });
+  const action = kind === 'create' || kind === 'delete' ? kind : 'update';
+  if (kind !== 'like' && kind !== 'unlike') {
+    assertCanWrite(entityName, { actor, action, record: previous ?? record, initiativeOwnerId });
+  }
 
   const write = { command, previous, current, record };
   const { validateWrite, dependsOnCommand } = getWriteRules(entityName);

@@ -35,7 +35,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((error: ErrorBody) => string)>
   not_found: (error) => `That ${getEntityLabel(error)} no longer exists.`,
   write_conflict: 'Someone else changed this after you did.',
   payload_too_large: 'That is too large to send. Files can be up to 5 MB.',
-  already_exists: (error) => `That ${getEntityLabel(error)} already exists.`,
+  already_exists: (error) =>
+    error.entity_type === 'timesheet_submission'
+      ? 'That week has already been submitted.'
+      : `That ${getEntityLabel(error)} already exists.`,
   cycle_detected: 'An org unit cannot be moved under itself.',
   daily_hours_exceeded: (error) =>
     `That would put ${formatDate(String(error.work_date), 'weekdayLong')} over 24 hours. You can log ${formatHours(toHours(Number(error.remaining_minutes)))} more.`,
@@ -50,8 +53,12 @@ const ERROR_MESSAGES: Record<ErrorCode, string | ((error: ErrorBody) => string)>
     `The limit is ${formatNumber(Number(error.limit))} ${LIMIT_LABELS[error.limit_name as CountLimitName] ?? 'items'}.`,
   resolution_required: 'Add a note that says how the issue was resolved.',
   resource_in_use: (error) => `This is still used by ${formatCount(Number(error.record_count), 'record')}.`,
-  week_locked: 'That week has been submitted. Ask an admin to unlock it.',
-  rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  week_locked: (error) =>
+    error.entity_type === 'initiative'
+      ? 'It has hours in submitted weeks, so only an admin can delete it.'
+      : 'That week has been submitted. Ask an admin to unlock it.',
+  rate_limited: (error) =>
+    `Too many attempts. Try again in ${formatCount(Math.ceil(Number(error.retry_after_seconds ?? 60) / 60), 'minute')}.`,
   internal_error: UNEXPECTED_ERROR_MESSAGE,
   service_unavailable: 'The server is unavailable. Try again in a moment.',
 };

@@ -6,7 +6,8 @@ const MIN_DURATION_MS = 5000;
 const DURATION_PER_CHARACTER_MS = 70;
 
 export interface ToastOptions {
-  tone?: 'info' | 'success' | 'error';
+  /** A `progress` toast stays until it is hidden or replaced. */
+  tone?: 'info' | 'success' | 'error' | 'progress';
   /** For example Undo. */
   action?: { label: string; onPress(): unknown };
 }
@@ -17,8 +18,13 @@ export function showToast(text: string, options: ToastOptions = {}): void {
     type: 'default',
     text1: text,
     props: options,
+    autoHide: options.tone !== 'progress',
     visibilityTime: Math.max(MIN_DURATION_MS, text.length * DURATION_PER_CHARACTER_MS),
   });
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 /** Runs `action` and shows its failure as a toast. Resolves to whether it succeeded. */

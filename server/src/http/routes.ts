@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { DomainError } from '@throughline/domain/errors';
 import { RETURN_EVENTS_PREFERENCE, type WriteEnvelope } from '@throughline/domain/events';
 import { idSchema } from '@throughline/domain/fields';
@@ -23,7 +24,7 @@ const writeHeadersSchema = z.looseObject({
 /** A response that is not JSON. With `fileName` it is sent as a download. */
 export class FileResponse {
   constructor(
-    readonly content: Buffer | string,
+    readonly content: Buffer | string | Readable,
     readonly contentType: string,
     readonly fileName?: string,
   ) {}

@@ -10,14 +10,23 @@ export interface Job<Payload = unknown> {
   run(services: Services, payload: Payload): Promise<void>;
 }
 
-/** Enqueues in the caller's transaction: the job exists only if that transaction commits. */
-export async function enqueueJob<Payload>(
+/** Enqueues in the caller's transaction: the jobs exist only if that transaction commits. */
+export async function enqueueJobs<Payload>(
+  db: Database,
+  job: Job<Payload>,
+  payloads: readonly Payload[],
+  delaySeconds = 0,
+): Promise<void> {
+  await sql`
+    select enqueue_job(${job.name}, payload, now() + make_interval(secs => ${delaySeconds}))
+    from json_array_elements(${JSON.stringify(payloads)}) as payload`.execute(db);
+}
+
+export function enqueueJob<Payload>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
   delaySeconds = 0,
 ): Promise<void> {
-  await sql`select enqueue_job(${job.name}, ${JSON.stringify(payload)}, now() + make_interval(secs => ${delaySeconds}))`.execute(
-    db,
-  );
+  return enqueueJobs(db, job, [payload], delaySeconds);
 }

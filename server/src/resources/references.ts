@@ -6,7 +6,8 @@ import {
   getEntityDefinition,
   listReferencedIds,
 } from '@throughline/domain/entities';
-import { createNotFoundError, DomainError } from '@throughline/domain/errors';
+import { createNotFoundError } from '@throughline/domain/errors';
+import { assertBelongsToInitiative } from '@throughline/domain/initiatives';
 import { difference } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { TenantContext } from '../services';
@@ -40,12 +41,7 @@ export async function assertSameInitiative(
   id: string | null,
   initiativeId: string,
 ): Promise<void> {
-  if (!id || (await getRecord(context, entityName, id)).initiative_id === initiativeId) return;
-  throw new DomainError(
-    'invalid_reference',
-    `${entityName} ${id} does not belong to initiative ${initiativeId}`,
-    { entity_type: entityName },
-  );
+  if (id) assertBelongsToInitiative(entityName, await getRecord(context, entityName, id), initiativeId);
 }
 
 /**

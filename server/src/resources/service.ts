@@ -73,7 +73,7 @@ export async function lockRecord<Name extends EntityName>(
 }
 
 /** `updatedAt` is clamped to the current time, which is never earlier than the record's last change. */
-function createFieldWrite(
+export function createFieldWrite(
   context: MemberContext,
   previous: AnyEntity | null,
   updatedAt: string | undefined,
@@ -89,7 +89,10 @@ function createFieldWrite(
   };
 }
 
-function describeWrite(previous: AnyEntity | null, current: AnyEntity | null): CompletedWrite<AnyEntity> {
+export function describeWrite(
+  previous: AnyEntity | null,
+  current: AnyEntity | null,
+): CompletedWrite<AnyEntity> {
   return {
     previous,
     current,
@@ -126,12 +129,11 @@ function getLatestState<Name extends EntityName>(
   return context.events.findPayload(`${entityName}.changed`, id) as Entity<Name>;
 }
 
-export async function createRecord<Name extends EntityName>(
+export function buildNewRecord(
   context: MemberContext,
-  entityName: Name,
-  createInput: CreateInput<Name> & WriteMetadata,
-): Promise<Entity<Name>> {
-  const input = createInput as FieldValues;
+  entityName: EntityName,
+  input: FieldValues,
+): AnyEntity {
   const now = context.services.clock.now().toISOString();
   const baseValues = {
     id: randomUUID() as string,
@@ -141,11 +143,16 @@ export async function createRecord<Name extends EntityName>(
     updated_at: now,
   };
   const defaults = getEntityDefinition(entityName).getDefaults(context.actor.id);
-  const record: AnyEntity = applyFieldPaths(
-    { ...defaults, ...baseValues },
-    getFieldChanges(entityName, input),
-  );
+  return applyFieldPaths({ ...defaults, ...baseValues }, getFieldChanges(entityName, input));
+}
 
+export async function createRecord<Name extends EntityName>(
+  context: MemberContext,
+  entityName: Name,
+  createInput: CreateInput<Name> & WriteMetadata,
+): Promise<Entity<Name>> {
+  const input = createInput as FieldValues;
+  const record = buildNewRecord(context, entityName, input);
   const parent = listReferencedIds(entityName, input).find(({ reference }) => reference.inherit)?.reference;
   if (parent) {
     const { record: parentRecord } = await lockRecord(

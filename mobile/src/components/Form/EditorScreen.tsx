@@ -13,6 +13,8 @@ interface EditorScreenProps<Values extends FieldValues> {
   form: ZodForm<Values>;
   children: ReactNode;
   submitLabel?: string;
+  /** The form stores a draft, so leaving it needs no confirmation. */
+  hasDraft?: boolean;
   /** Navigates after a save. The default returns to the previous screen. */
   onSaved?(): void;
   /** A button after the fields. `onPress` confirms, deletes and navigates, with no question about unsaved edits. */
@@ -25,6 +27,7 @@ export function EditorScreen<Values extends FieldValues>({
   form,
   children,
   submitLabel = 'Save',
+  hasDraft,
   onSaved,
   deleteAction,
 }: EditorScreenProps<Values>): ReactNode {
@@ -32,7 +35,7 @@ export function EditorScreen<Values extends FieldValues>({
   const confirmAction = useConfirm();
   const { isDirty, errors } = useFormState({ control: form.control });
   const isFinishedRef = useRef(false);
-  usePreventRemove(isDirty, async ({ data }) => {
+  usePreventRemove(isDirty && !hasDraft, async ({ data }) => {
     if (isFinishedRef.current || (await confirmAction(DISCARD_CONFIRMATION)))
       navigation.dispatch(data.action);
   });

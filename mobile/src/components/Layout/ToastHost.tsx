@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastManager, { Toast } from 'toastify-react-native';
+import ToastManager from 'toastify-react-native';
 import { colors, radii, shadows, sizes } from '../../theme';
-import type { ToastOptions } from '../../utils/toast';
+import { hideToast, type ToastOptions } from '../../utils/toast';
 import { Button, Icon, IconButton, Inline, Text } from '../Common';
 
 /** Clears the tab bar and a floating button, or a screen's footer. */
@@ -24,19 +24,23 @@ function renderToast({
   props?: ToastOptions;
 }): ReactNode {
   function runToastAction(): unknown {
-    Toast.hide();
+    hideToast();
     return action?.onPress();
   }
   return (
     <Inline style={styles.toast}>
-      <Icon {...TONES[tone]} />
+      {tone === 'progress' ? (
+        <ActivityIndicator aria-hidden color={colors.secondary} />
+      ) : (
+        <Icon {...TONES[tone]} />
+      )}
       <Text role="status" size={14} grow style={styles.text}>
         {text}
       </Text>
       {action ? (
         <Button variant="text" label={action.label} isCompact onPress={runToastAction} />
       ) : (
-        <IconButton icon="close" label="Dismiss" size={20} onPress={Toast.hide} />
+        <IconButton icon="close" label="Dismiss" size={20} onPress={hideToast} />
       )}
     </Inline>
   );
