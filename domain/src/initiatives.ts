@@ -1,6 +1,6 @@
 import { type CalendarDate, countDaysBetween, toLocalCalendarDate } from './dates';
-import type { Health, HealthReason, Initiative } from './entities';
-import { createValidationError } from './errors';
+import type { EntityName, Health, HealthReason, Initiative } from './entities';
+import { createValidationError, DomainError } from './errors';
 import type { Actor } from './permissions';
 
 const MAX_OVERDUE_PERCENT = 20;
@@ -73,4 +73,17 @@ export function getScheduleWeek(
 /** The one exception to the week lock: an admin can delete an initiative that has locked time entries. */
 export function canDeleteTimeEntries(actor: Pick<Actor, 'role'>, hasLockedEntries: boolean): boolean {
   return !hasLockedEntries || actor.role === 'admin';
+}
+
+export function assertBelongsToInitiative(
+  entityName: EntityName,
+  record: { id: string; initiative_id: string },
+  initiativeId: string,
+): void {
+  if (record.initiative_id === initiativeId) return;
+  throw new DomainError(
+    'invalid_reference',
+    `${entityName} ${record.id} does not belong to initiative ${initiativeId}`,
+    { entity_type: entityName },
+  );
 }

@@ -1,8 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { addDays } from '@throughline/domain/dates';
 import { type Initiative, initiativeDefinition } from '@throughline/domain/entities';
 import { INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
 import { pick } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { CustomFieldInputs } from '../../components/CustomFields/CustomFieldInputs';
 import {
   AmountField,
@@ -13,6 +14,7 @@ import {
   SelectField,
   TextField,
 } from '../../components/Form';
+import { useDeleteInitiative } from '../../components/Initiative/useDeleteInitiative';
 import { RecordScreen } from '../../components/Layout';
 import { useEntities, useEntity } from '../../hooks/useEntities';
 import { useMemberOptions, useOrgUnitOptions } from '../../hooks/useOptions';
@@ -45,6 +47,7 @@ function InitiativeForm({
   const writes = useWrites();
   const currentDate = useCurrentDate();
   const { currency } = useOrganisation();
+  const [baseVersion] = useState(initiative?.version);
   const newInitiative = {
     ...initiativeDefinition.getDefaults(useCurrentMember().id),
     name: '',
@@ -52,23 +55,31 @@ function InitiativeForm({
     end_date: addDays(currentDate, DEFAULT_DURATION_DAYS),
     decision_ids: decisionId ? [decisionId] : [],
   };
+  const initialValues = pick(initiative ?? newInitiative, FORM_FIELDS);
   const form = useZodForm({
     schema: initiativeDefinition.createSchema,
-    defaultValues: pick(initiative ?? newInitiative, FORM_FIELDS),
+    defaultValues: initialValues,
     onSubmit: (values, changes) =>
       initiative
-        ? writes.updateRecord('initiative', initiative.id, changes)
+        ? writes.updateRecord('initiative', initiative.id, changes, { baseVersion })
         : writes.createRecord('initiative', values),
   });
   const { control } = form;
+  const deleteInitiative = useDeleteInitiative(useNavigation().goBack);
   const ownerOptions = useMemberOptions('leader');
   const owner = useEntity('member', initiative?.owner_id);
   const unitOptions = useOrgUnitOptions();
   const decisionOptions = sortOptions(
-    useEntities('decision').map(({ id, title }) => ({ value: id, label: title })),
+    useEntities('decision')
+      .filter(({ id, status }) => status !== 'withdrawn' || initialValues.decision_ids.includes(id))
+      .map(({ id, title }) => ({ value: id, label: title })),
   );
   return (
-    <EditorScreen title={initiative ? 'Edit initiative' : 'New initiative'} form={form}>
+    <EditorScreen
+      title={initiative ? 'Edit initiative' : 'New initiative'}
+      form={form}
+      deleteAction={initiative && { label: 'Delete initiative', onPress: () => deleteInitiative(initiative) }}
+    >
       <TextField control={control} name="name" label="Name" autoFocus={!initiative} />
       <TextField control={control} name="description" label="Description" multiline />
       <SegmentField

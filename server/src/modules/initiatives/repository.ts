@@ -1,6 +1,6 @@
 import { OPEN_ISSUE_STATUSES } from '@throughline/domain/entities';
 import { sql } from 'kysely';
-import { updateRows } from '../../resources/repository';
+import { selectRecords, updateRows } from '../../resources/repository';
 import type { TenantContext } from '../../services';
 
 /** Columns of `initiatives` that summarise other tables, so that a Portfolio read needs no joins. */
@@ -27,4 +27,11 @@ export async function refreshInitiativeSummaries(
   const storedValues = sql.join(Object.keys(SUMMARY_COLUMNS).map((column) => sql.ref(column)));
   const isOutdated = sql<boolean>`id = any(${initiativeIds}) and (${storedValues}) is distinct from (${sql.join(Object.values(SUMMARY_COLUMNS))})`;
   await updateRows(context, 'initiative', isOutdated, SUMMARY_COLUMNS);
+}
+
+/** Sees only the entries that the actor may read, which for the initiative's owner and for admins is all. */
+export async function hasLockedEntries(context: TenantContext, initiativeId: string): Promise<boolean> {
+  const entries = selectRecords(context, 'time_entry', { initiative_id: initiativeId }).clearOrderBy();
+  const { rows } = await sql`select from ${entries} as entries where locked limit 1`.execute(context.db);
+  return rows.length > 0;
 }

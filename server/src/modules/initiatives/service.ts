@@ -1,18 +1,23 @@
 import type { Initiative } from '@throughline/domain/entities';
+import { DomainError } from '@throughline/domain/errors';
+import { assertSpendIndicator } from '@throughline/domain/indicators';
 import {
   assertDateOrder,
   calculateProgress,
+  canDeleteTimeEntries,
   evaluateHealth,
   type HealthInput,
 } from '@throughline/domain/initiatives';
 import { listSubtreeIds } from '@throughline/domain/orgUnits';
 import { sql } from 'kysely';
-import { findRecords } from '../../resources/repository';
+import { findRecords, getRecord } from '../../resources/repository';
 import type { Resource } from '../../resources/resource';
 import { validateCustomValues } from '../customFields/values';
 import { replaceDecisionLinks } from '../decisions/repository';
+import { refreshSpend } from '../indicators/service';
 import { assertEligibleMember } from '../members/service';
 import { createNotifications } from '../notifications/service';
+import { hasLockedEntries } from './repository';
 
 export const initiativeResource: Resource<'initiative'> = {
   lockMode: 'exclusive',
@@ -44,7 +49,18 @@ export const initiativeResource: Resource<'initiative'> = {
     const { record, hasChanged } = write;
     assertDateOrder(record);
     if (hasChanged('owner_id')) await assertEligibleMember(context, 'owner_id', record.owner_id, 'leader');
+    if (hasChanged('spend_indicator_id') && record.spend_indicator_id)
+      assertSpendIndicator(await getRecord(context, 'indicator', record.spend_indicator_id), record.id);
     await validateCustomValues(context, 'initiative', write);
+  },
+
+  async beforeDelete(context, { id }) {
+    if (canDeleteTimeEntries(context.actor, await hasLockedEntries(context, id))) return;
+    throw new DomainError(
+      'week_locked',
+      `initiative ${id} has time entries in a submitted week, so deleting it requires role admin`,
+      { entity_type: 'initiative' },
+    );
   },
 
   async afterWrite(context, { previous, current, record, hasChanged }) {
@@ -54,6 +70,8 @@ export const initiativeResource: Resource<'initiative'> = {
       previous?.decision_ids,
       current?.decision_ids,
     );
+    if (previous && current && (hasChanged('budget') || hasChanged('spend_indicator_id')))
+      await refreshSpend(context, current);
     if (current && hasChanged('owner_id')) {
       await createNotifications(context, [
         {

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Initiative } from '@throughline/domain/entities';
+import { type ReactNode, useState } from 'react';
+import { useCanWrite, useEntity } from '../../hooks/useEntities';
+import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
+import { formatMoney, formatShortDate } from '../../utils/format';
+import { describeBudgetShare } from '../../utils/indicatorFormat';
+import { Button, Card, Icon, Inline, ProgressBar, Section, Stat, Text } from '../Common';
+import { RecordSpendSheet } from './RecordSpendSheet';
+
+function SpendSummary({ spend, budget }: { spend: number; budget: number }): ReactNode {
+  const { currency } = useOrganisation();
+  const { label, percent, color } = describeBudgetShare(spend, budget);
+  if (percent === null) return null;
+  const isOverspent = spend > budget;
+  return (
+    <>
+      <ProgressBar
+        label="Budget used"
+        percent={percent}
+        color={isOverspent ? color : 'primary'}
+        showsPercent={false}
+      />
+      <Text size={14} color={color}>
+        {`${label} · ${formatMoney(Math.abs(budget - spend), currency)} ${isOverspent ? 'over' : 'left'}`}
+      </Text>
+    </>
+  );
+}
+
+export function BudgetSection({ initiative }: { initiative: Initiative }): ReactNode {
+  const { budget, actual_spend: spend, spend_indicator_id: indicatorId } = initiative;
+  const navigation = useNavigation();
+  const currentDate = useCurrentDate();
+  const { currency } = useOrganisation();
+  const canRecord = useCanWrite('measurement', 'create', { initiative_id: initiative.id });
+  const spendDate = useEntity('indicator', indicatorId)?.latest_measured_on;
+  const [isRecording, setIsRecording] = useState(false);
+  const formatAmount = (amount: number | null): string =>
+    amount === null ? '—' : formatMoney(amount, currency);
+  return (
+    <Section
+      title="Spend"
+      detail={spendDate ? `As of ${formatShortDate(spendDate, currentDate)}` : undefined}
+    >
+      <Card
+        testID="initiative-spend"
+        onPress={indicatorId ? () => navigation.navigate('IndicatorDetail', { indicatorId }) : undefined}
+      >
+        <Inline>
+          <Stat value={formatAmount(spend)} label={spend === null ? 'no spend recorded' : 'spent'} />
+          <Stat value={formatAmount(budget)} label={budget === null ? 'no budget set' : 'budget'} />
+          {indicatorId !== null && <Icon name="chevron-right" />}
+        </Inline>
+        {spend !== null && budget !== null && <SpendSummary spend={spend} budget={budget} />}
+      </Card>
+      {canRecord && (
+        <Button
+          variant="outline"
+          icon="plus"
+          label="Record spend"
+          isCompact
+          onPress={() => setIsRecording(true)}
+        />
+      )}
+      {isRecording && <RecordSpendSheet initiative={initiative} onClose={() => setIsRecording(false)} />}
+    </Section>
+  );
+}
