@@ -17,7 +17,7 @@ export interface TokenStorage {
 }
 
 export interface FileStore {
-  /** Moves a picked file to where it survives a restart and the system's cache cleaning. */
+  /** Copies a picked file to where it survives a restart and the system's cache cleaning. */
   persistFile(file: LocalFile): Promise<LocalFile>;
   /** Returns the URI from which a picked or persisted file can be read now. */
   resolveUri(file: LocalFile): string;
