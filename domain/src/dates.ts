@@ -40,6 +40,22 @@ export function listWeekDates(weekStart: CalendarDate): CalendarDate[] {
   return Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
 }
 
+/** Both dates are inclusive. The names are those of the API's query parameters. */
+export type DateRange = { start_date: CalendarDate; end_date: CalendarDate };
+
+export function getWeekRange(date: CalendarDate): DateRange {
+  return { start_date: getWeekStart(date), end_date: getWeekEnd(date) };
+}
+
+/** Returns the calendar month that lies `monthOffset` months after the one that contains `date`. */
+export function getMonthRange(date: CalendarDate, monthOffset = 0): DateRange {
+  const [year, monthIndex] = [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + monthOffset];
+  return {
+    start_date: fromDayNumber(Date.UTC(year, monthIndex, 1) / MILLISECONDS_PER_DAY),
+    end_date: fromDayNumber(Date.UTC(year, monthIndex + 1, 0) / MILLISECONDS_PER_DAY),
+  };
+}
+
 /** An ISO week belongs to the year that contains its Thursday. */
 export function getIsoWeek(date: CalendarDate): { year: number; week: number } {
   const thursday = addDays(getWeekStart(date), 3);
