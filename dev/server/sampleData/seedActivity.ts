@@ -1,9 +1,11 @@
 import { countDaysBetween, getWeekStart } from '@throughline/domain/dates';
 import type { CreateInput, Initiative, Task } from '@throughline/domain/entities';
+import { storeImage } from '@throughline/server/modules/images/service';
 import { findRecords, updateRows } from '@throughline/server/resources/repository';
 import { createRecord } from '@throughline/server/resources/service';
 import { sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
+import sharp from 'sharp';
 import { POSTS } from './feed';
 import type { SampleWriter } from './SampleWriter';
 
@@ -49,11 +51,12 @@ export async function seedTimeEntries(
 }
 
 export async function seedFeed(writer: SampleWriter, initiatives: readonly Initiative[]): Promise<void> {
-  for (const { day, author, initiative, body, likeCount, comments } of POSTS) {
+  for (const { day, author, initiative, body, imageSvg, likeCount, comments } of POSTS) {
     const context = writer.createContext(author, day);
     const post = await createRecord(context, 'post', {
       body,
       initiative_id: initiatives.find(({ name }) => name === initiative)?.id,
+      ...(imageSvg && (await storeImage(context, await sharp(Buffer.from(imageSvg)).png().toBuffer()))),
     });
     await updateRows(
       context,

@@ -1,5 +1,5 @@
 import { type Kysely, sql } from 'kysely';
-import { createEntityTable } from './tenantTables';
+import { createEntityTable, enableTenantPolicy } from './tenantTables';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await createEntityTable(
@@ -13,7 +13,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     severity text not null check (severity in ('low', 'medium', 'high', 'critical')),
     status text not null check (status in ('open', 'in_progress', 'resolved', 'closed')),
     owner_id uuid,
-    resolution text,
+    resolution text check (status in ('open', 'in_progress') or coalesce(resolution, '') <> ''),
     created_by uuid not null,
     comment_count integer not null default 0 check (comment_count >= 0),
     foreign key (org_id, initiative_id) references initiatives on delete cascade,
@@ -39,6 +39,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     liked_by_member_ids uuid[] not null default '{}',
     like_count integer not null default 0 check (like_count = cardinality(liked_by_member_ids)),
     comment_count integer not null default 0 check (comment_count >= 0),
+    check (kind = 'message' or initiative_id is not null),
     foreign key (org_id, initiative_id) references initiatives on delete cascade,
     foreign key (org_id, author_id) references members`,
   );
@@ -58,12 +59,32 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   );
 
   await sql`
+    create table images (
+      org_id uuid not null references organisations,
+      id uuid not null default gen_random_uuid(),
+      uploaded_by uuid not null,
+      -- Null between the upload and the write of the post.
+      post_id uuid,
+      content bytea not null,
+      created_at timestamptz(3) not null,
+      primary key (org_id, id),
+      unique (org_id, post_id),
+      foreign key (org_id, uploaded_by) references members,
+      foreign key (org_id, post_id) references posts on delete cascade
+    );
+    -- JPEG data does not compress further.
+    alter table images alter content set storage external;
+
+    create index on images (created_at) where post_id is null;
     create index on issues (org_id, created_at, id);
     create index on issues (org_id, initiative_id, created_at, id);
     create index on issues (org_id, task_id) where task_id is not null;
-    create index on issues (org_id, owner_id);
+    create index on issues (org_id, owner_id, created_at, id);
+    create index on issues (org_id, status, severity);
     create index on posts (org_id, created_at, id);
     create index on posts (org_id, initiative_id, created_at, id);
+    create index on posts (org_id, initiative_id, created_at, id) where kind = 'status_update';
     create index on comments (org_id, target_id, created_at, id);
     create index on comments (org_id, initiative_id);`.execute(db);
+  await enableTenantPolicy(db, 'images');
 }

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { commentResource } from './service';
 
-export const commentsModule: ServerModule = {};
+export const commentsModule: ServerModule = { resources: { comment: commentResource } };

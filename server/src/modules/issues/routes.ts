@@ -1,10 +1,4 @@
-import { refreshInitiativeSummaries } from '../initiatives/repository';
 import type { ServerModule } from '../serverModule';
+import { issueResource } from './service';
 
-export const issuesModule: ServerModule = {
-  resources: {
-    issue: {
-      afterWrite: (context, { record }) => refreshInitiativeSummaries(context, [record.initiative_id]),
-    },
-  },
-};
+export const issuesModule: ServerModule = { resources: { issue: issueResource } };
