@@ -1,11 +1,13 @@
-import { countBy, groupBy } from 'es-toolkit';
+import { countBy, groupBy, round } from 'es-toolkit';
 import { matchesCustomFilters } from './customValues';
+import type { CalendarDate } from './dates';
 import {
   type CustomField,
   type Health,
   HEALTH_LEVELS,
   type Initiative,
   type InitiativeStatus,
+  type Milestone,
   type OrgUnit,
 } from './entities';
 import type { CustomValues } from './fields';
@@ -23,7 +25,8 @@ export interface PortfolioFilters {
 }
 
 export interface UnitGroup {
-  unit: OrgUnit;
+  /** Null for the initiatives that have no unit. */
+  unit: OrgUnit | null;
   depth: number;
   /** Those of the unit and of its descendants. */
   initiatives: Initiative[];
@@ -47,6 +50,21 @@ export function countByHealth(initiatives: readonly Initiative[]): Record<Health
     (initiative) => getReportedHealth(initiative) ?? 'closed',
   );
   return { green: 0, amber: 0, red: 0, closed: 0, ...counts };
+}
+
+/** Returns the amount by which the spend exceeds the budget: 0 within it, and 0 without a budget. */
+export function calculateOverspend({
+  budget,
+  actual_spend: spend,
+}: Pick<Initiative, 'budget' | 'actual_spend'>): number {
+  return budget === null || spend === null ? 0 : Math.max(0, round(spend - budget, 2));
+}
+
+export function isMilestoneLate(
+  { done, due }: Pick<Milestone, 'done' | 'due'>,
+  currentDate: CalendarDate,
+): boolean {
+  return !done && due < currentDate;
 }
 
 export function filterInitiatives(
@@ -75,17 +93,21 @@ export function sortInitiatives(initiatives: readonly Initiative[]): Initiative[
   );
 }
 
-/** Lists the unit tree depth first, each unit with the initiatives of its subtree. */
+/** Lists the unit tree depth first, each unit with the initiatives of its subtree, then any initiatives without a unit. */
 export function groupInitiativesByUnit(
   initiatives: readonly Initiative[],
   units: readonly OrgUnit[],
 ): UnitGroup[] {
   const initiativesByUnitId = groupBy(initiatives, (initiative) => initiative.org_unit_id ?? '');
   const pathGroups: UnitGroup[] = [];
-  return flattenUnitTree(units).map(({ unit, depth }) => {
+  const groups = flattenUnitTree(units).map(({ unit, depth }) => {
     const group = { unit, depth, initiatives: [] };
     pathGroups.splice(depth, Infinity, group);
     for (const pathGroup of pathGroups) pathGroup.initiatives.push(...(initiativesByUnitId[unit.id] ?? []));
     return group;
   });
+  const unassignedInitiatives = initiativesByUnitId[''];
+  return unassignedInitiatives
+    ? [...groups, { unit: null, depth: 0, initiatives: unassignedInitiatives }]
+    : groups;
 }

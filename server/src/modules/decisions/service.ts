@@ -1,8 +1,11 @@
-import { calculateRollup } from '@throughline/domain/decisions';
+import { type Alignment, type AlignmentQuery, calculateAlignment } from '@throughline/domain/alignment';
+import { calculateRollup, deriveApproval } from '@throughline/domain/decisions';
 import { compact, keyBy, uniq } from 'es-toolkit';
 import { findRecords } from '../../resources/repository';
 import type { Resource } from '../../resources/resource';
-import { replaceDecisionLinks } from './repository';
+import type { TenantContext } from '../../services';
+import { getZonedDate } from '../../timeZones';
+import { findAlignmentDecisions, findInitiativeHours, replaceDecisionLinks } from './repository';
 
 export const decisionResource: Resource<'decision'> = {
   lockMode: 'exclusive',
@@ -25,6 +28,8 @@ export const decisionResource: Resource<'decision'> = {
       ...calculateRollup(compact(decision.initiative_ids.map((id) => initiativesById[id]))),
     }));
   },
+  prepareWrite: async ({ actor, organisation }, { previous, record, writtenAt }) =>
+    deriveApproval(previous, record, actor.id, getZonedDate(new Date(writtenAt), organisation.time_zone)),
   afterWrite: (context, { previous, current, record }) =>
     replaceDecisionLinks(
       context,
@@ -33,3 +38,8 @@ export const decisionResource: Resource<'decision'> = {
       current?.initiative_ids,
     ),
 };
+
+export async function getAlignment(context: TenantContext, period: AlignmentQuery): Promise<Alignment> {
+  const decisions = await findAlignmentDecisions(context);
+  return calculateAlignment(decisions, await findInitiativeHours(context, period), context.currentDate);
+}
