@@ -24,7 +24,8 @@ export const deviceFileStore: FileStore = {
     new Directory(Paths.document, ATTACHMENT_DIRECTORY).create({ idempotent: true });
     const source = new File(file.uri);
     const uri = `${ATTACHMENT_DIRECTORY}/${randomUUID()}${source.extension}`;
-    await source.move(new File(Paths.document, uri));
+    // A form keeps the source after a refused submission, so it is copied and left to the cache cleaning.
+    await source.copy(new File(Paths.document, uri));
     return { ...file, uri };
   },
   // React Native's FormData streams a part of the form { uri, name, type } from disk.

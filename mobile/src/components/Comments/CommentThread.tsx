@@ -1,6 +1,47 @@
-import type { CommentTargetType } from '@throughline/domain/entities';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useEntity } from '../../hooks/useEntities';
+import { useScope } from '../../hooks/useQueries';
+import { Button, QueryFallback, RowGroup, Section } from '../Common';
+import { CommentComposer, type CommentTarget } from './CommentComposer';
+import { CommentItem } from './CommentItem';
 
-export function CommentThread(_props: { targetType: CommentTargetType; targetId: string }): ReactNode {
-  return null; // UNBUILT
+/** The thread is inside a scroll view, so a long one is rendered in batches from its end. */
+const BATCH_SIZE = 20;
+
+export function CommentThread({
+  targetType,
+  targetId,
+  title = 'Comments',
+}: CommentTarget & { title?: string }): ReactNode {
+  const { records: comments, ...status } = useScope('comment', {
+    target_type: targetType,
+    target_id: targetId,
+  });
+  const commentCount = Math.max(useEntity(targetType, targetId)?.comment_count ?? 0, comments.length);
+  const [visibleCount, setVisibleCount] = useState(BATCH_SIZE);
+  return (
+    <Section title={title} detail={commentCount || undefined}>
+      {commentCount > comments.length && (
+        <QueryFallback status={status} isCompact>
+          {null}
+        </QueryFallback>
+      )}
+      {comments.length > visibleCount && (
+        <Button
+          variant="text"
+          isCompact
+          label="Show earlier comments"
+          onPress={() => setVisibleCount(visibleCount + BATCH_SIZE)}
+        />
+      )}
+      {comments.length > 0 && (
+        <RowGroup>
+          {comments.slice(-visibleCount).map((comment) => (
+            <CommentItem key={comment.id} comment={comment} />
+          ))}
+        </RowGroup>
+      )}
+      <CommentComposer key={targetId} targetType={targetType} targetId={targetId} />
+    </Section>
+  );
 }

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
+import { PostList } from '../../components/Feed/PostList';
+import { Screen, TabHeader } from '../../components/Layout';
 
 export function FeedScreen(): ReactNode {
-  return null; // UNBUILT
+  return (
+    <Screen header={<TabHeader title="Feed" />}>
+      <PostList />
+    </Screen>
+  );
 }

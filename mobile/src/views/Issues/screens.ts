@@ -1,4 +1,7 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { IssueDetailScreen } from './IssueDetailScreen';
+import { IssueEditorScreen } from './IssueEditorScreen';
+import { IssuesScreen } from './IssuesScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -8,4 +11,8 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const issuesScreens: ScreenDefinition[] = [];
+export const issuesScreens: ScreenDefinition[] = [
+  { name: 'Issues', path: 'issues', component: IssuesScreen },
+  { name: 'IssueDetail', path: 'issues/:issueId', component: IssueDetailScreen },
+  { name: 'IssueEditor', path: 'issue-editor', component: IssueEditorScreen },
+];
