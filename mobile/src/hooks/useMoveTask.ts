@@ -22,9 +22,19 @@ export function useMoveTask(): MoveTask {
   const navigation = useNavigation();
   const confirmAction = useConfirm();
 
-  async function restoreTasks(tasks: readonly Task[]): Promise<void> {
+  /** A reorder sends no status, which would overwrite another member's concurrent status change. */
+  function writeMove(
+    taskId: string,
+    oldStatus: TaskStatus,
+    status: TaskStatus,
+    placement?: TaskPlacement,
+  ): Promise<void> {
+    return writes.updateRecord('task', taskId, { ...(status !== oldStatus && { status }), ...placement });
+  }
+
+  async function restoreTasks(tasks: readonly Task[], currentStatus: TaskStatus): Promise<void> {
     for (const { id, status, position } of tasks)
-      await writes.updateRecord('task', id, { status, preferred_position: position });
+      await writeMove(id, currentStatus, status, { preferred_position: position });
   }
 
   async function offerIssue(subject: string, initiativeId: string, taskId?: string): Promise<void> {
@@ -41,7 +51,7 @@ export function useMoveTask(): MoveTask {
     const movedTasks = [tasks].flat().filter((task) => placement || task.status !== status);
     const [firstTask] = movedTasks;
     if (!firstTask) return;
-    for (const task of movedTasks) await writes.updateRecord('task', task.id, { status, ...placement });
+    for (const task of movedTasks) await writeMove(task.id, task.status, status, placement);
 
     const isSingleTask = movedTasks.length === 1;
     const subject = isSingleTask
@@ -50,7 +60,7 @@ export function useMoveTask(): MoveTask {
     const isReordered = firstTask.status === status;
     showToast(isReordered ? `Reordered ${subject}` : `Moved ${subject} to ${TASK_STATUS_LABELS[status]}`, {
       tone: status === 'done' && !isReordered ? 'success' : 'info',
-      action: { label: 'Undo', onPress: () => restoreTasks(movedTasks) },
+      action: { label: 'Undo', onPress: () => restoreTasks(movedTasks, status) },
     });
     if (status === 'blocked' && !isReordered)
       void offerIssue(subject, firstTask.initiative_id, isSingleTask ? firstTask.id : undefined);

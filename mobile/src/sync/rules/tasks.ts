@@ -1,36 +1,50 @@
 import type { Task, TaskPlacement } from '@throughline/domain/entities';
 import { assertWithinLimit } from '@throughline/domain/limits';
+import { assertMemberEligibility } from '@throughline/domain/permissions';
 import {
   calculatePosition,
-  compareTaskPositions,
   getCompletedAt,
   isTaskOverdue,
   needsNewPosition,
 } from '@throughline/domain/tasks';
+import { identity, maxBy, minBy } from 'es-toolkit';
 import type { TableDraft } from '../TableDraft';
 import { updateHealth } from './initiatives';
 import type { WriteRules } from './writeRules';
 
+/** Mirrors the server. It runs for each queued move after every store change, so it does not sort the column. */
 function findPosition(
   { tables }: TableDraft,
   task: Task,
-  { after_task_id: afterTaskId }: TaskPlacement,
+  { after_task_id: afterTaskId, preferred_position: preferredPosition }: TaskPlacement,
 ): number {
-  const column = Object.values(tables.task)
-    .filter(
-      (other) =>
-        other.initiative_id === task.initiative_id && other.status === task.status && other.id !== task.id,
-    )
-    .sort(compareTaskPositions);
-  const index =
-    afterTaskId === null ? 0 : column.findIndex(({ id }) => id === afterTaskId) + 1 || column.length;
-  return calculatePosition(column[index - 1]?.position ?? null, column[index]?.position ?? null);
+  const isInColumn = (other: Task): boolean =>
+    other.status === task.status && other.initiative_id === task.initiative_id && other.id !== task.id;
+  const positions = Object.values(tables.task)
+    .filter(isInColumn)
+    .map(({ position }) => position);
+
+  function findPositionAfter(previousPosition: number | null): number {
+    const laterPositions = positions.filter((position) => position > (previousPosition ?? -Infinity));
+    return calculatePosition(previousPosition, minBy(laterPositions, identity) ?? null);
+  }
+
+  if (afterTaskId === null) return findPositionAfter(null);
+  if (afterTaskId === undefined && preferredPosition !== undefined)
+    return positions.includes(preferredPosition) ? findPositionAfter(preferredPosition) : preferredPosition;
+  const previousTask = tables.task[afterTaskId ?? ''];
+  return previousTask && isInColumn(previousTask)
+    ? findPositionAfter(previousTask.position)
+    : calculatePosition(maxBy(positions, identity) ?? null, null);
 }
 
 export const taskRules: WriteRules = {
   task: {
     validateWrite({ tables }, { previous, record }) {
       assertWithinLimit('checklist_items_per_task', record.checklist.length);
+      const assignee = tables.member[record.assignee_id ?? ''];
+      if (assignee && assignee.id !== previous?.assignee_id)
+        assertMemberEligibility('assignee_id', assignee, 'member');
       if (!previous)
         assertWithinLimit(
           'tasks_per_initiative',

@@ -1,5 +1,6 @@
 import type { TaskStatus } from '@throughline/domain/entities';
 import type { ScreenDefinition } from '../../navigation/routes';
+import { BoardScreen } from './BoardScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -7,4 +8,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const boardScreens: ScreenDefinition[] = [];
+export const boardScreens: ScreenDefinition[] = [
+  { name: 'Board', path: 'initiatives/:initiativeId/board', component: BoardScreen },
+];

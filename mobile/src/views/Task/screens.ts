@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { TaskDetailScreen } from './TaskDetailScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const taskScreens: ScreenDefinition[] = [];
+export const taskScreens: ScreenDefinition[] = [
+  { name: 'TaskDetail', path: 'tasks/:taskId', component: TaskDetailScreen },
+];

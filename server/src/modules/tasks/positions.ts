@@ -1,5 +1,5 @@
 import type { Task, TaskPlacement } from '@throughline/domain/entities';
-import { calculatePosition, MIN_POSITION_GAP, POSITION_STEP } from '@throughline/domain/tasks';
+import { calculatePosition, needsRenumbering, POSITION_STEP } from '@throughline/domain/tasks';
 import { sql } from 'kysely';
 import { updateRows } from '../../resources/repository';
 import type { TenantContext } from '../../services';
@@ -11,6 +11,18 @@ export async function findPosition(
   placement: TaskPlacement,
 ): Promise<number> {
   const isInColumn = sql<boolean>`initiative_id = ${task.initiative_id} and status = ${task.status} and id <> ${task.id}`;
+  if (placement.after_task_id === undefined && placement.preferred_position !== undefined) {
+    const occupyingTask = await context.db
+      .selectFrom('tasks')
+      .select('id')
+      .where(isInColumn)
+      .where('position', '=', placement.preferred_position)
+      .executeTakeFirst();
+    return occupyingTask
+      ? findPosition(context, task, { after_task_id: occupyingTask.id })
+      : placement.preferred_position;
+  }
+
   const previousPosition =
     placement.after_task_id === null
       ? sql`null::float8`
@@ -23,8 +35,7 @@ export async function findPosition(
       select position from tasks where ${isInColumn} and position > coalesce(previous, '-infinity') order by position limit 1
     ) as next from anchor`.execute(context.db);
   const { previous = null, next = null } = rows[0] ?? {};
-  if (previous === null || next === null || next - previous >= MIN_POSITION_GAP)
-    return calculatePosition(previous, next);
+  if (!needsRenumbering(previous, next)) return calculatePosition(previous, next);
 
   const orderedIds = sql`array(select id from tasks where ${isInColumn} order by position, id)`;
   await updateRows(context, 'task', isInColumn, {

@@ -1,0 +1,12 @@
+import type { Milestone } from '@throughline/domain/entities';
+import { sortBy } from 'es-toolkit';
+import { formatDate } from '../../utils/format';
+import type { Option } from '../../utils/options';
+
+export function listMilestoneOptions(milestones: readonly Milestone[]): Option[] {
+  return sortBy(milestones, ['due']).map(({ id, title, due }) => ({
+    value: id,
+    label: title,
+    description: formatDate(due),
+  }));
+}
