@@ -1,0 +1,9 @@
+declare module 'saxen' {
+  export class Parser {
+    on(
+      eventName: 'openTag',
+      listener: (elementName: string, getAttributes: () => Record<string, string>) => void,
+    ): void;
+    parse(xml: string): void;
+  }
+}
