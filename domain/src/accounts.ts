@@ -51,3 +51,11 @@ export const accountSchema = z.strictObject({
   server_time: timestampSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
+
+const namedCodesSchema = z.array(z.strictObject({ code: z.string(), name: z.string() }));
+/** The response of `GET /organisation/options`. Hermes cannot list these itself. */
+export const organisationOptionsSchema = z.strictObject({
+  time_zones: namedCodesSchema,
+  currencies: namedCodesSchema,
+});
+export type OrganisationOptions = z.infer<typeof organisationOptionsSchema>;

@@ -27,6 +27,18 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       is_superseded boolean not null default false,
       expires_at timestamptz(3) not null
     );
+    -- No foreign key: a request for an address without an account stores a row too.
+    create table password_resets (
+      code_hash text primary key,
+      email text not null,
+      expires_at timestamptz(3) not null
+    );
+    create table attempt_counts (
+      key_hash text primary key,
+      attempt_count integer not null,
+      expires_at timestamptz(3) not null
+    );
+    create index on password_resets (email);
     create index on refresh_tokens (user_id);
     create index on refresh_tokens (chain_id);`.execute(db);
   await enableTenantPolicy(db, 'organisations', 'id');
@@ -51,6 +63,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     active boolean not null default true,
     push_token text,
     unique (org_id, user_id),
+    unique (org_id, email),
     foreign key (org_id, org_unit_id) references org_units`,
   );
   await createEntityTable(

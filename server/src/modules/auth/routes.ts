@@ -1,12 +1,23 @@
-import { refreshTokenSchema, signInSchema, signOutSchema, tokensSchema } from '@throughline/domain/accounts';
+import {
+  changePasswordSchema,
+  refreshTokenSchema,
+  requestPasswordResetSchema,
+  resetPasswordSchema,
+  signInSchema,
+  signOutSchema,
+  tokensSchema,
+} from '@throughline/domain/accounts';
 import { registerAccountRoute } from '../../http/routes';
 import type { ServerModule } from '../serverModule';
-import { signIn } from './service';
+import { deleteExpiredAttemptsJob } from './deleteExpiredAttempts';
+import { requestPasswordReset, resetPassword, sendPasswordResetJob } from './passwordReset';
+import { changePassword, signIn } from './service';
 import { revokeSession, rotateRefreshToken } from './tokens';
 
 export const PUBLIC_POST = { method: 'POST', isPublic: true } as const;
 
 export const authModule: ServerModule = {
+  jobs: [sendPasswordResetJob, deleteExpiredAttemptsJob],
   registerRoutes(app) {
     registerAccountRoute(
       app,
@@ -34,6 +45,39 @@ export const authModule: ServerModule = {
         statusCode: 204,
       },
       (services, { body }) => revokeSession(services, body),
+    );
+    registerAccountRoute(
+      app,
+      {
+        ...PUBLIC_POST,
+        url: '/auth/request-password-reset',
+        summary: 'E-mail a password reset code',
+        body: requestPasswordResetSchema,
+        statusCode: 204,
+      },
+      (services, { body }) => requestPasswordReset(services, body.email),
+    );
+    registerAccountRoute(
+      app,
+      {
+        ...PUBLIC_POST,
+        url: '/auth/reset-password',
+        summary: 'Set a new password with a reset code, and sign in',
+        body: resetPasswordSchema,
+        response: tokensSchema,
+      },
+      (services, { body }) => resetPassword(services, body),
+    );
+    registerAccountRoute(
+      app,
+      {
+        method: 'POST',
+        url: '/auth/change-password',
+        summary: "Change the caller's password",
+        body: changePasswordSchema,
+        statusCode: 204,
+      },
+      (services, { user, body }) => changePassword(services, user, body),
     );
   },
 };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { customFieldResource } from './service';
 
-export const customFieldsModule: ServerModule = { resources: { custom_field: { lockMode: 'exclusive' } } };
+export const customFieldsModule: ServerModule = { resources: { custom_field: customFieldResource } };

@@ -1,7 +1,10 @@
 import type { Role } from '@throughline/domain/entities';
 import { DomainError } from '@throughline/domain/errors';
-import { isEligibleMember } from '@throughline/domain/permissions';
-import { countRows, getRecord } from '../../resources/repository';
+import { assertOtherAdminExists } from '@throughline/domain/members';
+import { assertMemberEligibility, isEligibleMember } from '@throughline/domain/permissions';
+import { sql } from 'kysely';
+import { runAsOwner } from '../../database/transaction';
+import { countRows, deleteRows, findRecords, getRecord } from '../../resources/repository';
 import type { Resource } from '../../resources/resource';
 import type { TenantContext } from '../../services';
 
@@ -12,22 +15,34 @@ export async function assertEligibleMember(
   memberId: string | null,
   minimumRole: Role,
 ): Promise<void> {
-  if (!memberId || isEligibleMember(await getRecord(context, 'member', memberId), minimumRole)) return;
-  throw new DomainError(
-    'ineligible_member',
-    `${field} ${memberId} must be an active member with role ${minimumRole} or higher`,
-    { field, minimum_role: minimumRole },
+  if (memberId) assertMemberEligibility(field, await getRecord(context, 'member', memberId), minimumRole);
+}
+
+/** An account has at most one active membership, over all organisations. */
+export async function assertNoActiveMembership(context: TenantContext, userId: string): Promise<void> {
+  const membershipCount = await runAsOwner(context, () =>
+    countRows(context, 'member', sql<boolean>`user_id = ${userId} and active`),
   );
+  if (membershipCount === 0) return;
+  throw new DomainError('already_exists', `user ${userId} has an active membership in another organisation`, {
+    entity_type: 'member',
+  });
 }
 
 export const memberResource: Resource<'member'> = {
   lockMode: 'exclusive',
-  async afterWrite(context, { record }) {
-    if ((await countRows(context, 'member', { role: 'admin', active: true })) === 0) {
-      throw new DomainError('last_admin_required', `member ${record.id} is the last active admin`);
+  async prepareWrite(context, { previous, record, hasChanged }) {
+    if (previous && isEligibleMember(previous, 'admin') && !isEligibleMember(record, 'admin'))
+      assertOtherAdminExists(await findRecords(context, 'member', { role: 'admin' }), record.id);
+    if (hasChanged('active') && record.active) await assertNoActiveMembership(context, record.user_id);
+  },
+  async afterWrite(context, { record, hasChanged }) {
+    if (!hasChanged('active')) return;
+    if (record.active) {
+      await deleteRows(context, 'invitation', sql<boolean>`email = ${record.email}`);
+    } else {
+      await context.db.updateTable('members').set({ push_token: null }).where('id', '=', record.id).execute();
+      context.events.disconnectedMemberIds.add(record.id);
     }
-    if (record.active) return;
-    await context.db.updateTable('members').set({ push_token: null }).where('id', '=', record.id).execute();
-    context.events.disconnectedMemberIds.add(record.id);
   },
 };

@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { orgUnitResource } from './service';
 
-export const orgUnitsModule: ServerModule = { resources: { org_unit: { lockMode: 'exclusive' } } };
+export const orgUnitsModule: ServerModule = { resources: { org_unit: orgUnitResource } };

@@ -20,10 +20,10 @@ export function createOrganisation(
       .insertInto('organisations')
       .values({ ...settings, id: orgId })
       .execute();
-    const { code, ...codeColumns } = await issueInvitationCode(services, db);
+    const { code, columns } = await issueInvitationCode(services, db);
     await db
       .insertInto('invitations')
-      .values({ org_id: orgId, email: adminEmail, role: 'admin', ...codeColumns })
+      .values({ org_id: orgId, email: adminEmail, role: 'admin', ...columns })
       .execute();
     return { org_id: orgId, invitation_code: code };
   });

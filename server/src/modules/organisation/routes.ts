@@ -1,14 +1,25 @@
+import { organisationOptionsSchema } from '@throughline/domain/accounts';
 import { writeMetadataSchema } from '@throughline/domain/conflicts';
 import { organisationSchema, organisationSettingsSchema } from '@throughline/domain/entities';
 import { assertRole } from '@throughline/domain/permissions';
 import { omit } from 'es-toolkit';
-import { registerWriteRoute } from '../../http/routes';
+import { registerReadRoute, registerWriteRoute } from '../../http/routes';
 import type { ServerModule } from '../serverModule';
+import { listOrganisationOptions } from './options';
 import { emitOrganisation, emitOrganisationJob, updateOrganisation } from './service';
 
 export const organisationModule: ServerModule = {
   jobs: [emitOrganisationJob],
   registerRoutes(app) {
+    registerReadRoute(
+      app,
+      {
+        url: '/organisation/options',
+        summary: 'List the time zones and currencies that an organisation can use',
+        response: organisationOptionsSchema,
+      },
+      async () => listOrganisationOptions(),
+    );
     registerWriteRoute(
       app,
       {
