@@ -19,3 +19,8 @@ export const FIELD_TYPE_ICONS: Record<CustomField['type'], IconName> = {
 export function listChoiceOptions(field: CustomField): Option[] {
   return field.options.map((option) => ({ value: option, label: option }));
 }
+
+export const FIELD_ENTITY_LABELS: Record<CustomField['entity'], string> = {
+  initiative: 'Initiatives',
+  task: 'Tasks',
+};

@@ -1,34 +1,32 @@
 import { acceptInvitationSchema } from '@throughline/domain/accounts';
-import { createValidationError } from '@throughline/domain/errors';
 import { MIN_PASSWORD_LENGTH } from '@throughline/domain/limits';
-import type { ReactNode } from 'react';
-import { hasErrorCode } from '../../api/http';
+import { type ReactNode, useEffect } from 'react';
 import { BrandPage } from '../../components/Account/BrandPage';
+import { mapToFieldErrors } from '../../components/Account/fieldErrors';
 import { Button } from '../../components/Common';
 import { FormError, PasswordField, TextField } from '../../components/Form';
 import { useSyncEngine } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/routes';
 
-function throwFieldError(error: unknown): never {
-  if (hasErrorCode(error, 'invalid_token'))
-    throw createValidationError({
-      code: 'This code is wrong, expired or already used. Ask your administrator for a new one.',
-    });
-  if (hasErrorCode(error, 'invalid_credentials'))
-    throw createValidationError({ password: 'You already have an account. Enter its current password.' });
-  if (hasErrorCode(error, 'already_exists'))
-    throw createValidationError({ code: 'Your account is already a member of another organisation.' });
-  throw error;
-}
+const throwFieldError = mapToFieldErrors({
+  invalid_token: {
+    code: 'This code is wrong, expired or already used. Ask your administrator for a new one.',
+  },
+  invalid_credentials: { password: 'You already have an account. Enter its current password.' },
+  already_exists: { code: 'Your account is already a member of another organisation.' },
+});
 
 export function AcceptInvitationScreen({ navigation, route }: ScreenProps<'AcceptInvitation'>): ReactNode {
   const engine = useSyncEngine();
-  const { control, submitForm } = useZodForm({
+  const linkedCode = route.params?.code ?? '';
+  const { control, submitForm, setValue } = useZodForm({
     schema: acceptInvitationSchema,
-    defaultValues: { code: route.params?.code ?? '', display_name: '', password: '' },
+    defaultValues: { code: linkedCode, display_name: '', password: '' },
     onSubmit: (values) => engine.signIn('/auth/accept-invitation', values).catch(throwFieldError),
   });
+  // The link can arrive while this screen is already open.
+  useEffect(() => setValue('code', linkedCode), [setValue, linkedCode]);
   return (
     <BrandPage title="Join your company" subtitle="Enter the code from your invitation e-mail.">
       <TextField

@@ -1,6 +1,8 @@
 import type { ScreenDefinition } from '../../navigation/routes';
 import { AcceptInvitationScreen } from './AcceptInvitationScreen';
 import { NoMembershipScreen } from './NoMembershipScreen';
+import { ProfileScreen } from './ProfileScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
 import { SignInScreen } from './SignInScreen';
 
 declare module '../../navigation/routes' {
@@ -21,6 +23,7 @@ const invitationScreen: ScreenDefinition = {
 
 export const signedOutScreens: ScreenDefinition[] = [
   { name: 'SignIn', path: 'sign-in', component: SignInScreen },
+  { name: 'ResetPassword', path: 'reset-password', component: ResetPasswordScreen },
   invitationScreen,
 ];
 
@@ -29,4 +32,6 @@ export const noMembershipScreens: ScreenDefinition[] = [
   invitationScreen,
 ];
 
-export const accountScreens: ScreenDefinition[] = [];
+export const accountScreens: ScreenDefinition[] = [
+  { name: 'Profile', path: 'profile', component: ProfileScreen },
+];
