@@ -1,53 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
-import { INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
+import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import {
-  Card,
-  EmptyState,
-  Fab,
-  HealthBadge,
-  IconLabel,
-  Inline,
-  PendingBadge,
-  ProgressBar,
-  Text,
-} from '../../components/Common';
-import { List, Screen, TabHeader } from '../../components/Layout';
-import { useCanWrite } from '../../hooks/useEntities';
-import { useScope } from '../../hooks/useQueries';
-import { ENTITY_ICONS, INITIATIVE_STATUS_COLORS } from '../../theme/appearances';
+import { View } from 'react-native';
+import { Segments } from '../../components/Common';
+import { Screen, TabHeader, usePagePadding } from '../../components/Layout';
+import type { TabParams } from '../../navigation/routes';
+import { DecisionsSegment } from './DecisionsSegment';
+import { InitiativesSegment } from './InitiativesSegment';
+import { TimelineSegment } from './TimelineSegment';
+import { UnitsSegment } from './UnitsSegment';
+
+const SEGMENTS = [
+  { value: 'initiatives', label: 'Initiatives', Content: InitiativesSegment },
+  { value: 'decisions', label: 'Decisions', Content: DecisionsSegment },
+  { value: 'units', label: 'Units', Content: UnitsSegment },
+  { value: 'timeline', label: 'Timeline', Content: TimelineSegment },
+] as const;
 
 export function PortfolioScreen(): ReactNode {
-  const navigation = useNavigation();
-  const initiatives = useScope('initiative');
-  const canCreate = useCanWrite('initiative', 'create');
+  const navigation = useNavigation<NavigationProp<TabParams, 'Portfolio'>>();
+  const { params } = useRoute<RouteProp<TabParams, 'Portfolio'>>();
+  const { value, Content } = SEGMENTS.find((segment) => segment.value === params?.segment) ?? SEGMENTS[0];
   return (
     <Screen header={<TabHeader title="Portfolio" />}>
-      <List
-        status={initiatives}
-        data={initiatives.records}
-        keyExtractor={({ id }) => id}
-        hasFab={canCreate}
-        emptyState={<EmptyState icon={ENTITY_ICONS.initiative} title="No initiatives yet" />}
-        renderItem={({ item }) => (
-          <Card onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: item.id })}>
-            <Inline>
-              <Text size={18} weight="bold" grow>
-                {item.name}
-              </Text>
-              <PendingBadge id={item.id} />
-              <HealthBadge health={item.health} />
-            </Inline>
-            <IconLabel
-              icon="circle-medium"
-              label={INITIATIVE_STATUS_LABELS[item.status]}
-              color={INITIATIVE_STATUS_COLORS[item.status]}
-            />
-            <ProgressBar percent={item.progress} />
-          </Card>
-        )}
-      />
-      {canCreate && <Fab label="New initiative" onPress={() => navigation.navigate('InitiativeEditor')} />}
+      <View style={{ paddingHorizontal: usePagePadding(), paddingTop: 12 }}>
+        <Segments
+          label="Portfolio views"
+          options={SEGMENTS}
+          value={value}
+          onChange={(segment) => navigation.setParams({ segment })}
+        />
+      </View>
+      <Content />
     </Screen>
   );
 }

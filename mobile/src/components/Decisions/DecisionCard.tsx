@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { isReviewOverdue } from '@throughline/domain/decisions';
+import type { Decision } from '@throughline/domain/entities';
+import type { ReactNode } from 'react';
+import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
+import { formatCount } from '../../utils/format';
+import {
+  describeDecisionStatus,
+  describeReviewDate,
+  describeSpendAndHours,
+  joinDetails,
+} from '../../utils/portfolioText';
+import { Card, HealthBadge, IconLabel, PendingBadge, ProgressBar, Text } from '../Common';
+import { CardTitle } from '../Portfolio/CardTitle';
+
+/** `decision` must come from `useDecisions`, which keeps its roll-up current. */
+export function DecisionCard({ decision }: { decision: Decision }): ReactNode {
+  const navigation = useNavigation();
+  const currentDate = useCurrentDate();
+  const { currency } = useOrganisation();
+  const initiativeCount = decision.initiative_ids.length;
+  const reviewWarning = isReviewOverdue(decision, currentDate) && describeReviewDate(decision, currentDate);
+  return (
+    <Card
+      testID="decision-card"
+      onPress={() => navigation.navigate('DecisionDetail', { decisionId: decision.id })}
+    >
+      <CardTitle title={decision.title}>
+        <PendingBadge id={decision.id} />
+        <HealthBadge health={decision.health} />
+      </CardTitle>
+      <Text size={14} color="textMuted" numberOfLines={2}>
+        {describeDecisionStatus(decision)}
+      </Text>
+      {initiativeCount > 0 ? (
+        <>
+          <ProgressBar percent={decision.progress} />
+          <Text size={12} color="textMuted">
+            {joinDetails([
+              formatCount(initiativeCount, 'initiative'),
+              describeSpendAndHours(decision, currency),
+            ])}
+          </Text>
+        </>
+      ) : (
+        <IconLabel
+          icon="link-off"
+          label="No initiative"
+          color={decision.status === 'approved' ? 'warning' : 'textMuted'}
+        />
+      )}
+      {reviewWarning ? <IconLabel icon="calendar-alert" label={reviewWarning} color="warning" /> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Indicator, Initiative } from '@throughline/domain/entities';
+import { getReportedHealth } from '@throughline/domain/portfolio';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ENTITY_ICONS } from '../../theme/appearances';
+import { describeAttainment, formatIndicatorValue } from '../../utils/indicatorFormat';
+import { HealthBadge, IconLabel, Inline, PendingBadge, ProgressBar, Text, Touchable } from '../Common';
+import { InitiativeOwnerLine } from '../Portfolio/InitiativeOwnerLine';
+
+interface LinkedInitiativeRowProps {
+  initiative: Initiative;
+  indicators?: readonly Indicator[];
+}
+
+/** An initiative under a decision: its progress above the indicators that measure its outcome. */
+export function LinkedInitiativeRow({ initiative, indicators = [] }: LinkedInitiativeRowProps): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      testID="linked-initiative"
+      onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}
+      style={styles.row}
+    >
+      <Inline align="flex-start">
+        <Text weight="semibold" numberOfLines={3} grow>
+          {initiative.name}
+        </Text>
+        <PendingBadge id={initiative.id} />
+        <HealthBadge health={getReportedHealth(initiative)} />
+      </Inline>
+      <InitiativeOwnerLine initiative={initiative} />
+      <ProgressBar percent={initiative.progress} />
+      {indicators.map((indicator) => {
+        const { label, color } = describeAttainment(indicator, initiative);
+        return (
+          <Inline key={indicator.id} wrap justify="space-between" style={styles.indicator}>
+            <IconLabel icon={ENTITY_ICONS.indicator} label={indicator.name} />
+            <Text size={12} color={color}>
+              <Text size={12} weight="semibold">
+                {formatIndicatorValue(indicator.latest_value, indicator.unit)}
+              </Text>
+              {` · ${label}`}
+            </Text>
+          </Inline>
+        );
+      })}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 8, paddingHorizontal: 16, paddingVertical: 12 },
+  indicator: { rowGap: 0 },
+});
