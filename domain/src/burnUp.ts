@@ -1,6 +1,6 @@
 import { clamp } from 'es-toolkit';
 import type { ChartPoint } from './charts';
-import { type CalendarDate, countDaysBetween } from './dates';
+import { addDays, type CalendarDate, countDaysBetween } from './dates';
 import type { Initiative } from './entities';
 import type { BurnUp } from './initiativeReports';
 
@@ -25,9 +25,14 @@ export function calculateBurnUpSeries(
     task_count: 0,
     done_task_count: 0,
   };
-  const counts = [{ ...startCounts, date: startDate }, ...items.filter(({ date }) => date > startDate)]
+  const changes = [{ ...startCounts, date: startDate }, ...items.filter(({ date }) => date > startDate)]
     .filter(({ date }) => date < lastDate)
     .concat({ ...initiative, date: lastDate });
+  // Counts hold until the day before they change, so the lines are steps instead of slopes.
+  const counts = changes.flatMap((change, index) => {
+    const lastUnchangedDate = addDays(changes[index + 1]?.date ?? change.date, -1);
+    return lastUnchangedDate > change.date ? [change, { ...change, date: lastUnchangedDate }] : change;
+  });
   return {
     done: counts.map(({ date, done_task_count: value }) => ({ date, value })),
     scope: counts.map(({ date, task_count: value }) => ({ date, value })),

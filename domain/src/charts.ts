@@ -4,9 +4,13 @@ import { type CalendarDate, fromDayNumber, toDayNumber } from './dates';
 
 // Chart geometry for the app and the PDF reports. Coordinates are relative to the top left of the plot area.
 
+/** Below this, tick steps are lost to floating-point rounding. */
+const VALUE_TOLERANCE = 1e-12;
 const MIN_VALUE_TICK_COUNT = 3;
 const MIN_VALUE_TICK_SPACING = 40;
-const MIN_DATE_TICK_SPACING = 80;
+const MIN_DATE_TICK_SPACINGS = { day: 72, month: 48, monthYear: 96 };
+/** On a longer axis, month names would repeat. */
+const MAX_DAYS_WITHOUT_YEAR = 366;
 const DAY_STEPS = [1, 2, 7, 14];
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 300, 600];
 const MAX_MONTH_STEP = 1200;
@@ -71,9 +75,10 @@ function getValueTickCount(height: number): number {
 function getValueInterval({ points, extraPoints = [], target, height }: ValueAxisInput): Interval {
   const values = [...points, ...extraPoints].map(({ value }) => value).concat(target ?? []);
   const [minimum = 0, maximum = 0] = extent(values);
-  if (minimum === 0 && maximum === 0) return [0, 1];
-  const [start, end] =
-    minimum === maximum ? [Math.min(0, minimum * 2), Math.max(0, maximum * 2)] : [minimum, maximum];
+  const magnitude = Math.max(-minimum, maximum);
+  if (magnitude < VALUE_TOLERANCE) return [0, 1];
+  const isFlat = maximum - minimum < magnitude * VALUE_TOLERANCE;
+  const [start, end] = isFlat ? [Math.min(0, minimum * 2), Math.max(0, maximum * 2)] : [minimum, maximum];
   return nice(start, end, getValueTickCount(height));
 }
 
@@ -94,9 +99,12 @@ function getMonthStart(monthNumber: number): CalendarDate {
 /** Chooses the smallest calendar step whose labels do not overlap. With room for only one, labels both ends. */
 function listDateTicks([firstDay, lastDay]: Interval, width: number): Omit<DateTick, 'x'>[] {
   const dayCount = lastDay - firstDay;
-  const minStepDays = (dayCount * MIN_DATE_TICK_SPACING) / width;
-  const dayStep = DAY_STEPS.find((step) => step >= minStepDays);
-  const monthStep = MONTH_STEPS.find((step) => step * MEAN_DAYS_PER_MONTH >= minStepDays) ?? MAX_MONTH_STEP;
+  const monthFormat = dayCount > MAX_DAYS_WITHOUT_YEAR ? 'monthYear' : 'month';
+  const hasRoom = (stepDays: number, format: DateTick['format']): boolean =>
+    stepDays * width >= dayCount * MIN_DATE_TICK_SPACINGS[format];
+  const dayStep = DAY_STEPS.find((step) => hasRoom(step, 'day'));
+  const monthStep =
+    MONTH_STEPS.find((step) => hasRoom(step * MEAN_DAYS_PER_MONTH, monthFormat)) ?? MAX_MONTH_STEP;
   const dates = dayStep
     ? range(firstDay, lastDay + 1)
         .filter((day) => (day - FIRST_MONDAY) % dayStep === 0)
@@ -104,9 +112,12 @@ function listDateTicks([firstDay, lastDay]: Interval, width: number): Omit<DateT
     : range(toMonthNumber(firstDay - 1) + 1, toMonthNumber(lastDay) + 1)
         .filter((month) => month % monthStep === 0)
         .map(getMonthStart);
-  const isStepUsable = dates.length > 1 || dayCount === 0;
-  const format = dayCount >= 365 ? 'monthYear' : isStepUsable && !dayStep ? 'month' : 'day';
-  return (isStepUsable ? dates : [firstDay, lastDay].map(fromDayNumber)).map((date) => ({ date, format }));
+  if (dates.length > 1 || dayCount === 0)
+    return dates.map((date) => ({ date, format: dayStep ? 'day' : monthFormat }));
+  return [firstDay, lastDay].map((day) => ({
+    date: fromDayNumber(day),
+    format: monthFormat === 'month' ? 'day' : monthFormat,
+  }));
 }
 
 export function createLinePath(points: readonly { x: number; y: number }[]): string {

@@ -1,6 +1,7 @@
 import type { ActivityEvent } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useNow } from '../../hooks/useNow';
 import { useAppSelector, useOrganisation } from '../../hooks/useSession';
 import { selectTables } from '../../store/selectors';
 import { formatElapsedTime } from '../../utils/format';
@@ -16,6 +17,7 @@ export function ActivityRow({
 }): ReactNode {
   const tables = useAppSelector(selectTables);
   const { currency } = useOrganisation();
+  const now = useNow();
   const { action, subject, details } = describeActivity({ tables, currency }, event, openRecordId);
   return (
     <Inline gap={12} align="flex-start" style={styles.row} testID="activity-event">
@@ -34,7 +36,7 @@ export function ActivityRow({
           </Text>
         ))}
         <Text size={12} color="textMuted">
-          {formatElapsedTime(event.created_at, new Date())}
+          {formatElapsedTime(event.created_at, now)}
         </Text>
       </Stack>
     </Inline>

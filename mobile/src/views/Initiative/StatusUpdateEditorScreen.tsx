@@ -53,7 +53,11 @@ function StatusUpdateForm({ initiative }: { initiative: Initiative }): ReactNode
       <Notice
         text={`This draft lists what changed ${initiative.last_status_update_at ? 'since the last update' : 'so far'}. Add what it means and what you need.`}
       />
-      {isLoading ? <Skeleton cardCount={1} /> : <MentionField control={form.control} label="Update" />}
+      {isLoading ? (
+        <Skeleton cardCount={1} />
+      ) : (
+        <MentionField control={form.control} label="Update" style={{ minHeight: 320 }} />
+      )}
     </EditorScreen>
   );
 }
