@@ -4,7 +4,7 @@ import pg from 'pg';
 import { EventBuffer } from '../realtime/EventBuffer';
 import type { MemberContext, Services, TenantContext } from '../services';
 import { getZonedDate } from '../timeZones';
-import { getClientDatabase } from './connection';
+import { createTransactionDatabase } from './connection';
 
 /**
  * The organisation lock of a transaction: `none` for a read, `shared` for a write inside one aggregate,
@@ -16,10 +16,16 @@ type TenantRow = Pick<TenantContext, 'organisation' | 'actor'>;
 
 async function runTenantTransaction<Result>(
   services: Services,
-  entryCall: string,
+  { entryCall, lockMode }: { entryCall: string; lockMode: LockMode },
   run: (context: TenantContext) => Promise<Result>,
 ): Promise<Result> {
   const client = await services.pool.connect();
+  let isOpen = true;
+  // Planning dominates the short statements of a write. A read needs the plan for its own filter values.
+  const db = createTransactionDatabase(client, {
+    isOpen: () => isOpen,
+    preparesStatements: lockMode !== 'none',
+  });
   try {
     // One round trip. A multi-statement query takes no parameters, so the callers escape the arguments.
     const results = (await client.query(
@@ -29,7 +35,9 @@ async function runTenantTransaction<Result>(
     if (!tenant) throw new DomainError('no_membership', 'the account has no active membership');
     const events = new EventBuffer(tenant.organisation.id);
     const currentDate = getZonedDate(services.clock.now(), tenant.organisation.time_zone);
-    const result = await run({ ...tenant, services, db: getClientDatabase(client), currentDate, events });
+    const result = await run({ ...tenant, services, db, currentDate, events }).finally(() => {
+      isOpen = false;
+    });
     await client.query('commit');
     services.publishEvents(events);
     return result;
@@ -49,7 +57,7 @@ export function runMemberTransaction<Result>(
   run: (context: MemberContext) => Promise<Result>,
 ): Promise<Result> {
   const entryCall = `enter_as_member(${pg.escapeLiteral(userId)}, ${pg.escapeLiteral(lockMode)})`;
-  return runTenantTransaction(services, entryCall, (context) => run(context as MemberContext));
+  return runTenantTransaction(services, { entryCall, lockMode }, (context) => run(context as MemberContext));
 }
 
 /** Runs `run` in one organisation with no actor, for a job. */
@@ -58,11 +66,8 @@ export function runJobTransaction<Result>(
   orgId: string,
   run: (context: TenantContext) => Promise<Result>,
 ): Promise<Result> {
-  return runTenantTransaction(
-    services,
-    `enter_organisation(${pg.escapeLiteral(orgId)}, null, 'shared')`,
-    run,
-  );
+  const entryCall = `enter_organisation(${pg.escapeLiteral(orgId)}, null, 'shared')`;
+  return runTenantTransaction(services, { entryCall, lockMode: 'shared' }, run);
 }
 
 /** Lifts row-level security for the statements of `run`, to change account tables in a tenant transaction. */
