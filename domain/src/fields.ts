@@ -37,8 +37,9 @@ export const dateSchema = z.iso
   .date('Choose a valid date')
   .refine((date) => date >= '1900' && date < '2200', 'Choose a date between 1900 and 2199');
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .refine((timestamp) => timestamp >= '1900', 'Use a time after 1900');
+  .datetime({ offset: true, abort: true })
+  .refine((timestamp) => timestamp >= '1900' && timestamp < '9999', 'Use a time between 1900 and 9998')
+  .overwrite((timestamp) => new Date(timestamp).toISOString());
 export const amountSchema = z
   .number('Enter a number')
   .refine((amount) => Math.abs(amount) <= MAX_AMOUNT, 'This number is too large');

@@ -8,7 +8,7 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { createDatabase, createPool } from './database/connection';
 import { registerAuthentication } from './http/authentication';
-import { registerErrorHandler } from './http/errorHandler';
+import { registerErrorHandler, sendError } from './http/errorHandler';
 import { createLoggerOptions } from './http/logging';
 import { startJobRunner } from './jobs/jobRunner';
 import { serverModules } from './modules';
@@ -71,6 +71,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Fa
     logger: createLoggerOptions(config),
     trustProxy: config.TRUST_PROXY,
     bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: sendError,
   });
   const pool = createPool(config.DATABASE_URL, {
     maxSize: POOL_SIZE,

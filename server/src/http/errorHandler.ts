@@ -1,6 +1,6 @@
 import { createValidationError, DomainError, ERROR_STATUS_CODES } from '@throughline/domain/errors';
 import { MAX_JSON_BODY_BYTES, MAX_UPLOAD_BYTES } from '@throughline/domain/limits';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 
 /** SQLSTATE classes 08, 53 and 57 (connection, resources, shutdown), a closed database, and socket errors. */
@@ -26,7 +26,8 @@ export function toDomainError(error: unknown): DomainError {
     const limit = code === 'FST_ERR_CTP_BODY_TOO_LARGE' ? MAX_JSON_BODY_BYTES : MAX_UPLOAD_BYTES;
     return new DomainError('payload_too_large', `${message}: the limit is ${limit / 2 ** 20} MB`, { limit });
   }
-  if (statusCode < 500) return new DomainError('validation_failed', message);
+  // The multipart parser reports a malformed body with no status code.
+  if (statusCode < 500 || /multipart/i.test(message)) return new DomainError('validation_failed', message);
   if (code === UNIQUE_VIOLATION)
     return new DomainError('already_exists', 'a record with the same id or unique values exists');
   if (UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message)) {
@@ -35,15 +36,17 @@ export function toDomainError(error: unknown): DomainError {
   return new DomainError('internal_error', 'internal server error');
 }
 
+export function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const domainError = toDomainError(error);
+  const statusCode = ERROR_STATUS_CODES[domainError.code];
+  const retryAfterSeconds = domainError.details.retry_after_seconds;
+  if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  if (retryAfterSeconds) reply.header('Retry-After', retryAfterSeconds);
+  return reply.code(statusCode).type('application/json').send(domainError.toBody());
+}
+
 export function registerErrorHandler(app: FastifyInstance): void {
-  app.setErrorHandler((error, request, reply) => {
-    const domainError = toDomainError(error);
-    const statusCode = ERROR_STATUS_CODES[domainError.code];
-    if (statusCode >= 500) request.log.error({ err: error }, 'request failed');
-    if (domainError.details.retry_after_seconds)
-      reply.header('Retry-After', domainError.details.retry_after_seconds);
-    return reply.code(statusCode).type('application/json').send(domainError.toBody());
-  });
+  app.setErrorHandler(sendError);
   app.setNotFoundHandler((request) => {
     throw new DomainError('not_found', `no route matches ${request.method} ${request.url.split('?')[0]}`);
   });

@@ -101,9 +101,7 @@ export async function findPage<Name extends EntityName>(
   let query = selectRecords(context, entityName, criteria).limit(limit + 1);
   if (cursor) {
     const operator = sql.raw(getEntityDefinition(entityName).sortDirection === 'asc' ? '>' : '<');
-    query = query.where(
-      sql<boolean>`(created_at, id) ${operator} (${new Date(cursor[0]).toISOString()}, ${cursor[1]})`,
-    );
+    query = query.where(sql<boolean>`(created_at, id) ${operator} (${cursor[0]}, ${cursor[1]})`);
   }
   return createPage(await toEntities(context, entityName, await query.execute()), limit);
 }
