@@ -1,5 +1,80 @@
 import { type Kysely, sql } from 'kysely';
-import { createEntityTable } from './tenantTables';
+import { createEntityTable, enableTenantPolicy } from './tenantTables';
+
+const SEARCHED_COLUMNS = [
+  { table: 'decisions', title: 'title', description: "rationale || ' ' || expected_outcome" },
+  { table: 'initiatives', title: 'name', description: 'description' },
+  { table: 'tasks', title: 'title', description: 'description' },
+  { table: 'issues', title: 'title', description: 'description' },
+];
+
+async function createSearchSchema(db: Kysely<unknown>): Promise<void> {
+  await sql`
+    -- Trusted extensions: the database owner can create them.
+    create extension if not exists pg_trgm;
+    create extension if not exists unaccent;
+
+    -- A standard SQL body binds its names at creation, so it also runs under the empty search_path of a restore.
+    -- The ICU collation folds the case of every script, whatever the locale of the database.
+    create function normalize_search_text(value text) returns text immutable strict parallel safe
+    return trim(regexp_replace(
+      translate(lower(unaccent(regexp_replace(normalize(value, nfkd), '[\\u0300-\\u036f]', '', 'g')) collate "und-x-icu"), 'ς', 'σ'),
+      '\\s+', ' ', 'g'));`.execute(db);
+
+  for (const { table, title, description } of SEARCHED_COLUMNS) {
+    // The first line of search_text is the title. Every search scans the pending list, so it is kept short.
+    await sql`
+      alter table ${sql.table(table)} add search_text text not null generated always as (
+        normalize_search_text(${sql.raw(title)}) || chr(10) || normalize_search_text(${sql.raw(description)})) stored;
+      create index on ${sql.table(table)} using gin (search_text gin_trgm_ops) with (gin_pending_list_limit = 256);`.execute(
+      db,
+    );
+  }
+
+  await sql`
+    -- Row-level security disables trigram indexes, so this runs as the owner and filters on app.org_id itself.
+    -- Returns the best rows_per_type records of each type that contain every word of query.
+    create function search_records(query text, entity_types text[], rows_per_type integer)
+    returns table (entity_type text, id uuid, title text, status text, initiative_id uuid, match_rank integer, rank_in_type bigint)
+    language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
+    declare
+      phrase text := public.normalize_search_text(query);
+      word_patterns text[] := array(
+        select '%' || regexp_replace(word, '[%_\\\\]', '\\\\\\&', 'g') || '%' from string_to_table(phrase, ' ') word);
+      -- An index serves separate LIKE conditions, but not LIKE ALL.
+      word_conditions text := (
+        select string_agg(format('search_text like $4[%s]', word_index), ' and ')
+        from generate_subscripts(word_patterns, 1) word_index);
+    begin
+      if phrase = '' then return; end if;
+      foreach entity_type in array entity_types loop
+        return query execute format($query$
+          select %1$L::text, id, title, status, initiative_id, match_rank,
+            row_number() over (order by match_rank, is_finished, octet_length(title), id)
+          from (
+            select id, %2$I as title, status, %3$s as initiative_id,
+              case
+                when starts_with(search_text, $1 || chr(10)) then 0
+                when starts_with(search_text, $1) then 1
+                when strpos(split_part(search_text, chr(10), 1), ' ' || $1) > 0 then 2
+                when split_part(search_text, chr(10), 1) like all ($4) then 3
+                else 4
+              end as match_rank,
+              status in ('done', 'resolved', 'closed', 'completed', 'withdrawn') as is_finished
+            from public.%4$I
+            where org_id = $2 and %5$s
+            order by match_rank, is_finished, octet_length(%2$I), id
+            limit $3
+          ) matches$query$,
+          entity_type,
+          case entity_type when 'initiative' then 'name' else 'title' end,
+          case when entity_type in ('task', 'issue') then 'initiative_id' else 'null::uuid' end,
+          entity_type || 's',
+          word_conditions)
+        using phrase, nullif(current_setting('app.org_id', true), '')::uuid, rows_per_type, word_patterns;
+      end loop;
+    end $$;`.execute(db);
+}
 
 export async function up(db: Kysely<unknown>): Promise<void> {
   await createEntityTable(
@@ -32,7 +107,20 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create index on widgets (org_id, member_id);
     create index on notifications (org_id, member_id, created_at, id);
-    create index notifications_unread on notifications (org_id, member_id, created_at, id) where not read;`.execute(
+    create index notifications_unread on notifications (org_id, member_id, created_at, id) where not read;
+    create index tasks_open_in_organisation_by_due on tasks (org_id, due, id) include (initiative_id)
+      where status <> 'done' and due is not null;
+    create index tasks_started on tasks (org_id, initiative_id, status) where status in ('in_progress', 'blocked');
+    create index issues_open_by_severity on issues (org_id, initiative_id, severity) where status in ('open', 'in_progress');
+
+    -- The local date on which the daily job last ran for each organisation.
+    create table due_soon_runs (
+      org_id uuid primary key references organisations,
+      run_date date not null
+    );
+    create index notifications_due_soon on notifications (org_id, target_id, member_id) where kind = 'due_soon';`.execute(
     db,
   );
+  await enableTenantPolicy(db, 'due_soon_runs');
+  await createSearchSchema(db);
 }

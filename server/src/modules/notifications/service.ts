@@ -1,14 +1,44 @@
 import type { Notification } from '@throughline/domain/entities';
-import { compact, uniqBy } from 'es-toolkit';
-import { findRecords, insertRows } from '../../resources/repository';
-import type { TenantContext } from '../../services';
+import { compact, uniq, uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
+import { lockAggregate } from '../../resources/locks';
+import { insertRows, updateRows } from '../../resources/repository';
+import type { MemberContext, TenantContext } from '../../services';
+import { enqueuePushJobs } from '../push/jobs';
+import { findActivePushTokens } from '../push/repository';
 
-export interface NotificationDraft extends Pick<
+interface NotificationContent extends Pick<
   Notification,
   'kind' | 'target_type' | 'target_id' | 'target_title'
 > {
-  recipientIds: readonly (string | null | undefined)[];
   details?: Notification['details'];
+}
+
+export interface NotificationDraft extends NotificationContent {
+  recipientIds: readonly (string | null | undefined)[];
+}
+
+/** Stores the notifications of active members, and enqueues a push for those who have a token. */
+export async function deliverNotifications(
+  context: TenantContext,
+  candidates: readonly (NotificationContent & { member_id: string })[],
+): Promise<void> {
+  if (candidates.length === 0) return;
+  const tokens = await findActivePushTokens(
+    context,
+    uniq(candidates.map((candidate) => candidate.member_id)),
+  );
+  const notifications = await insertRows(
+    context,
+    'notification',
+    candidates
+      .filter((candidate) => tokens.has(candidate.member_id))
+      .map((candidate) => ({ ...candidate, actor_id: context.actor?.id ?? null })),
+  );
+  await enqueuePushJobs(
+    context,
+    notifications.filter((notification) => tokens.get(notification.member_id)).map(({ id }) => id),
+  );
 }
 
 /**
@@ -19,23 +49,26 @@ export async function createNotifications(
   context: TenantContext,
   drafts: readonly NotificationDraft[],
 ): Promise<void> {
-  const actorId = context.actor?.id ?? null;
-  const candidates = uniqBy(
-    drafts.flatMap(({ recipientIds, ...draft }) =>
-      compact(recipientIds).map((memberId) => ({ ...draft, member_id: memberId, actor_id: actorId })),
-    ),
-    (notification) => notification.member_id,
-  ).filter((notification) => notification.member_id !== actorId);
-  if (candidates.length === 0) return;
+  const candidates = drafts.flatMap(({ recipientIds, ...content }) =>
+    compact(recipientIds)
+      .filter((memberId) => memberId !== context.actor?.id)
+      .map((memberId) => ({ ...content, member_id: memberId })),
+  );
+  await deliverNotifications(
+    context,
+    uniqBy(candidates, (candidate) => candidate.member_id),
+  );
+}
 
-  const recipients = await findRecords(context, 'member', {
-    id: candidates.map((notification) => notification.member_id),
-    active: true,
-  });
-  const activeIds = new Set(recipients.map(({ id }) => id));
-  await insertRows(
+/** `requestedAt` is when the user asked. A request queued offline leaves later notifications unread. */
+export async function markAllRead(context: MemberContext, requestedAt: string | undefined): Promise<void> {
+  const memberId = context.actor.id;
+  const cutoff = requestedAt ? new Date(requestedAt) : 'infinity';
+  await lockAggregate(context, memberId);
+  await updateRows(
     context,
     'notification',
-    candidates.filter((notification) => activeIds.has(notification.member_id)),
+    sql<boolean>`member_id = ${memberId} and not read and created_at <= ${cutoff}`,
+    { read: true },
   );
 }
