@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
+import { Badge } from '../Common';
+import { useUnreadCountLabel } from './useUnreadCountLabel';
 
 export function UnreadBadge(): ReactNode {
-  return null; // UNBUILT
+  const countLabel = useUnreadCountLabel();
+  return countLabel && <Badge label={`${countLabel} unread`} color="primary" />;
 }

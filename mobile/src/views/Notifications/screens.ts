@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { NotificationsScreen } from './NotificationsScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const notificationsScreens: ScreenDefinition[] = [];
+export const notificationsScreens: ScreenDefinition[] = [
+  { name: 'Notifications', path: 'notifications', component: NotificationsScreen },
+];

@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { SearchScreen } from './SearchScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const searchScreens: ScreenDefinition[] = [];
+export const searchScreens: ScreenDefinition[] = [
+  { name: 'Search', path: 'search', component: SearchScreen },
+];
