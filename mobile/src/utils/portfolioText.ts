@@ -5,7 +5,7 @@ import type { Decision } from '@throughline/domain/entities';
 import { DECISION_STATUS_LABELS } from '@throughline/domain/labels';
 import { compact } from 'es-toolkit';
 import { ENTITY_ICONS, type IconName } from '../theme/appearances';
-import { formatCompactNumber, formatCount, formatDate, formatHourTotal, formatShortDate } from './format';
+import { formatCompactNumber, formatCount, formatDate, formatShortDate } from './format';
 
 export type AlignmentGapName = keyof AlignmentGaps;
 
@@ -63,13 +63,11 @@ export function describeReviewDate(decision: Decision, currentDate: CalendarDate
   return decision.review_date && `${prefix} ${formatShortDate(decision.review_date, currentDate)}`;
 }
 
-/** "€610K of €1.4M spent · 1,265 h logged". */
-export function describeSpendAndHours(rollup: Rollup, currency: string): string {
-  const spend = formatCompactNumber(rollup.actual_spend, currency);
-  return joinDetails([
-    rollup.total_budget > 0
-      ? `${spend} of ${formatCompactNumber(rollup.total_budget, currency)} spent`
-      : rollup.actual_spend > 0 && `${spend} spent`,
-    `${formatHourTotal(rollup.logged_hours)} logged`,
-  ]);
+/** The words that follow the amount spent, such as "of €1.4M spent". */
+export function describeBudget(
+  { total_budget: budget, actual_spend: spend }: Rollup,
+  currency: string,
+): { label: string; isExceeded: boolean } {
+  if (budget === 0) return { label: 'spent, no budget', isExceeded: false };
+  return { label: `of ${formatCompactNumber(budget, currency)} spent`, isExceeded: spend > budget };
 }

@@ -2,22 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { isReviewOverdue } from '@throughline/domain/decisions';
 import type { Decision } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
-import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
-import { formatCount } from '../../utils/format';
-import {
-  describeDecisionStatus,
-  describeReviewDate,
-  describeSpendAndHours,
-  joinDetails,
-} from '../../utils/portfolioText';
+import { useCurrentDate } from '../../hooks/useSession';
+import { describeDecisionStatus, describeReviewDate } from '../../utils/portfolioText';
 import { Card, HealthBadge, IconLabel, PendingBadge, ProgressBar, Text } from '../Common';
 import { CardTitle } from '../Portfolio/CardTitle';
+import { RollupLine } from '../Portfolio/RollupLine';
 
 /** `decision` must come from `useDecisions`, which keeps its roll-up current. */
 export function DecisionCard({ decision }: { decision: Decision }): ReactNode {
   const navigation = useNavigation();
   const currentDate = useCurrentDate();
-  const { currency } = useOrganisation();
   const initiativeCount = decision.initiative_ids.length;
   const reviewWarning = isReviewOverdue(decision, currentDate) && describeReviewDate(decision, currentDate);
   return (
@@ -35,12 +29,7 @@ export function DecisionCard({ decision }: { decision: Decision }): ReactNode {
       {initiativeCount > 0 ? (
         <>
           <ProgressBar percent={decision.progress} />
-          <Text size={12} color="textMuted">
-            {joinDetails([
-              formatCount(initiativeCount, 'initiative'),
-              describeSpendAndHours(decision, currency),
-            ])}
-          </Text>
+          <RollupLine rollup={decision} initiativeCount={initiativeCount} />
         </>
       ) : (
         <IconLabel

@@ -3,6 +3,7 @@ import type { Initiative } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
 import { useOrganisation } from '../../hooks/useSession';
 import { formatCompactNumber, formatHourTotal } from '../../utils/format';
+import { describeBudget } from '../../utils/portfolioText';
 import { Card, HealthBadge, Inline, ProgressBar, Stat, Text } from '../Common';
 
 interface RollupCardProps {
@@ -15,7 +16,8 @@ interface RollupCardProps {
 /** The total progress, spend and hours of `initiatives`. */
 export function RollupCard({ title, initiatives, badge }: RollupCardProps): ReactNode {
   const { currency } = useOrganisation();
-  const { actual_spend: spend, total_budget: budget, ...rollup } = calculateRollup(initiatives);
+  const rollup = calculateRollup(initiatives);
+  const budget = describeBudget(rollup, currency);
   return (
     <Card testID="rollup">
       <Inline>
@@ -31,9 +33,9 @@ export function RollupCard({ title, initiatives, badge }: RollupCardProps): Reac
           label="tasks done"
         />
         <Stat
-          value={formatCompactNumber(spend, currency)}
-          label={budget > 0 ? `of ${formatCompactNumber(budget, currency)} spent` : 'spent, no budget'}
-          color={budget > 0 && spend > budget ? 'error' : 'text'}
+          value={formatCompactNumber(rollup.actual_spend, currency)}
+          label={budget.label}
+          color={budget.isExceeded ? 'error' : 'text'}
         />
         <Stat value={formatHourTotal(rollup.logged_hours)} label="logged" />
       </Inline>

@@ -48,7 +48,7 @@ export function TimelineAxis({ timelineWindow }: TimelineProps): ReactNode {
         <Text
           size={12}
           weight="semibold"
-          color="secondary"
+          color="light"
           align="center"
           allowFontScaling={false}
           style={[styles.label, styles.todayLabel, { left: `${todayPercent}%` }]}
@@ -60,17 +60,19 @@ export function TimelineAxis({ timelineWindow }: TimelineProps): ReactNode {
   );
 }
 
+export function TodayLine({ timelineWindow }: TimelineProps): ReactNode {
+  const percent = useTodayPercent(timelineWindow);
+  return percent !== null && <View style={[styles.line, styles.todayLine, { left: `${percent}%` }]} />;
+}
+
 /** The month lines and the line for today, behind the content of a row. */
 export function TimelineGrid({ timelineWindow }: TimelineProps): ReactNode {
-  const todayPercent = useTodayPercent(timelineWindow);
   return (
     <View style={StyleSheet.absoluteFill}>
       {timelineWindow.monthStarts.map((date) => (
         <View key={date} style={[styles.line, { left: `${getTimelinePercent(timelineWindow, date)}%` }]} />
       ))}
-      {todayPercent !== null && (
-        <View style={[styles.line, styles.todayLine, { left: `${todayPercent}%` }]} />
-      )}
+      <TodayLine timelineWindow={timelineWindow} />
     </View>
   );
 }
@@ -80,5 +82,5 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', width: LABEL_WIDTH },
   todayLabel: { bottom: 2, marginLeft: -LABEL_WIDTH / 2 },
   line: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.border },
-  todayLine: { backgroundColor: colors.secondary },
+  todayLine: { backgroundColor: colors.light },
 });

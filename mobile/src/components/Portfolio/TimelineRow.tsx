@@ -16,14 +16,14 @@ import { HEALTH_APPEARANCES } from '../../theme/appearances';
 import { formatCount, formatDate } from '../../utils/format';
 import { joinDetails } from '../../utils/portfolioText';
 import { Icon, Inline, Text, Touchable } from '../Common';
-import { TimelineGrid } from './TimelineAxis';
+import { TimelineGrid, TodayLine } from './TimelineAxis';
 
 const BAR_HEIGHT = 16;
 const MARKER_SIZE = 10;
 const MILESTONE_STATES = {
-  planned: { label: 'Milestone', fillColor: 'background', borderColor: 'text' },
-  done: { label: 'Done', fillColor: 'text', borderColor: 'text' },
-  late: { label: 'Late', fillColor: 'error', borderColor: 'text' },
+  planned: { label: 'Milestone', fillColor: 'background' },
+  done: { label: 'Done', fillColor: 'text' },
+  late: { label: 'Late', fillColor: 'error' },
 } as const;
 type MilestoneState = keyof typeof MILESTONE_STATES;
 
@@ -34,11 +34,8 @@ function MilestoneMarker({
   state: MilestoneState;
   style?: StyleProp<ViewStyle>;
 }): ReactNode {
-  const { fillColor, borderColor } = MILESTONE_STATES[state];
   return (
-    <View
-      style={[styles.marker, { backgroundColor: colors[fillColor], borderColor: colors[borderColor] }, style]}
-    />
+    <View style={[styles.marker, { backgroundColor: colors[MILESTONE_STATES[state].fillColor] }, style]} />
   );
 }
 
@@ -126,6 +123,7 @@ export function TimelineRow({ initiative, milestones = [], timelineWindow }: Tim
       <View style={styles.track}>
         <Bar span={span} color="outline" />
         <Bar span={getTimelineSpan(timelineWindow, initiative, initiative.progress)} color="primary" />
+        {span && <TodayLine timelineWindow={timelineWindow} />}
         {!span && (
           <Text size={12} color="textMuted" style={[styles.label, { alignSelf: 'flex-start' }]}>
             {dateRange}
@@ -153,7 +151,13 @@ const styles = StyleSheet.create({
   label: { flexShrink: 0, backgroundColor: colors.surface },
   track: { minHeight: BAR_HEIGHT },
   bar: { position: 'absolute', minWidth: 2, height: BAR_HEIGHT },
-  marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderWidth: 1.5, transform: [{ rotate: '45deg' }] },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderWidth: 1.5,
+    borderColor: colors.text,
+    transform: [{ rotate: '45deg' }],
+  },
   trackMarker: { position: 'absolute', top: (BAR_HEIGHT - MARKER_SIZE) / 2, marginLeft: -MARKER_SIZE / 2 },
   legend: { paddingTop: 12, rowGap: 4 },
   legendBar: { width: 16, height: 8, borderRadius: 2, backgroundColor: colors.primary },

@@ -2,12 +2,10 @@ import { calculateRollup } from '@throughline/domain/decisions';
 import type { Initiative } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useOrganisation } from '../../hooks/useSession';
 import { sizes } from '../../theme';
-import { formatCount } from '../../utils/format';
-import { describeSpendAndHours, joinDetails } from '../../utils/portfolioText';
 import { IconButton, Inline, ProgressBar, Stack, Text, Touchable } from '../Common';
 import { HealthCounts } from './HealthSummary';
+import { RollupLine } from './RollupLine';
 
 const INDENT_WIDTH = 16;
 /** Deeper units share this indentation, so that their rows stay readable on a narrow phone. */
@@ -31,7 +29,6 @@ export function UnitRow({
   onToggle,
   onPress,
 }: UnitRowProps): ReactNode {
-  const { currency } = useOrganisation();
   const rollup = calculateRollup(initiatives);
   const hasInitiatives = initiatives.length > 0;
   return (
@@ -66,12 +63,7 @@ export function UnitRow({
         {hasInitiatives && (
           <>
             <ProgressBar percent={rollup.progress} />
-            <Text size={12} color="textMuted">
-              {joinDetails([
-                formatCount(initiatives.length, 'initiative'),
-                describeSpendAndHours(rollup, currency),
-              ])}
-            </Text>
+            <RollupLine rollup={rollup} initiativeCount={initiatives.length} />
           </>
         )}
       </Touchable>

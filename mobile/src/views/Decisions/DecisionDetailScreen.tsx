@@ -68,7 +68,7 @@ function DecisionDetail({ decision }: { decision: Decision }): ReactNode {
             </PagedItems>
           </Section>
         )}
-        <CommentThread targetType="decision" targetId={decision.id} />
+        <CommentThread targetType="decision" targetId={decision.id} title="Discussion" />
         <HistorySection filter={{ entity_id: decision.id }} />
       </ScrollContent>
     </Screen>

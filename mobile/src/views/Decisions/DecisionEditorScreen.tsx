@@ -32,13 +32,14 @@ function DecisionForm({ decision }: { decision?: Decision }): ReactNode {
   const sponsorOptions = useMemberOptions();
   const sponsor = useEntity('member', decision?.sponsor_id);
   const [newId] = useState(randomUUID);
+  const [baseVersion] = useState(decision?.version);
   const newDecision = { ...decisionDefinition.getDefaults(useCurrentMember().id), title: '' };
   const form = useZodForm({
     schema: decisionDefinition.createSchema,
     defaultValues: pick(decision ?? newDecision, FORM_FIELDS),
     onSubmit: (values, changes) =>
       decision
-        ? writes.updateRecord('decision', decision.id, changes)
+        ? writes.updateRecord('decision', decision.id, changes, { baseVersion })
         : writes.createRecord('decision', { ...values, id: newId }),
   });
   const { control } = form;
