@@ -82,8 +82,9 @@ export function useReport<Data>(
   path: string,
   params: FieldValues,
   refetchOn: EntityName[],
+  initiativeId?: string,
 ): QueryStatus & { data: Data | undefined } {
-  const { key, isLoading, errorMessage } = useQuery({ path, params, refetchOn });
+  const { key, isLoading, errorMessage } = useQuery({ path, params, refetchOn, initiativeId });
   return {
     data: useAppSelector((state) => state.queries.results[key]?.data as Data | undefined),
     isLoading,

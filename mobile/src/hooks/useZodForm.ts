@@ -29,7 +29,9 @@ export interface ZodForm<Values extends FieldValues> extends UseFormReturn<Value
 function pickChanges(values: FieldValues, initialValues: FieldValues = {}): FieldValues {
   const changes = pickBy(values, (value, field) => !isEqual(value ?? null, initialValues[field] ?? null));
   return mapValues(changes, (value, field) =>
-    isPlainObject(value) ? pickChanges(value, initialValues[field]) : value,
+    isPlainObject(value) && isPlainObject(initialValues[field])
+      ? pickChanges(value, initialValues[field])
+      : value,
   );
 }
 

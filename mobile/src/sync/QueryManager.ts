@@ -1,12 +1,13 @@
+import type { ServerEvent } from '@throughline/domain/events';
 import { receiveQueryResult } from '../store/actions';
 import { failQuery } from '../store/queriesSlice';
 import { getErrorMessage } from '../utils/errorMessages';
 import { createDelayedCall } from './delayedCall';
 import { loadScope } from './loadScope';
-import { getQueryKey, type Query, toQueryParams } from './queries';
+import { getQueryKey, isInvalidatedByEvent, type Query, toQueryParams } from './queries';
 import type { SessionContext } from './sessionContext';
 
-const INVALIDATION_DELAY_MS = 700;
+const INVALIDATION_DELAY_MS = 1500;
 
 interface Subscription {
   query: Query;
@@ -22,16 +23,14 @@ interface Subscription {
 export class QueryManager {
   private readonly context: SessionContext;
   private readonly subscriptions = new Map<string, Subscription>();
-  private readonly changedEntityNames = new Set<string>();
+  private readonly recentEvents: ServerEvent[] = [];
   private readonly scheduleInvalidation: () => void;
 
   constructor(context: SessionContext) {
     this.context = context;
     this.scheduleInvalidation = createDelayedCall(INVALIDATION_DELAY_MS, context.signal, () => {
-      void this.reloadQueries(({ refetchOn = [] }) =>
-        refetchOn.some((name) => this.changedEntityNames.has(name)),
-      );
-      this.changedEntityNames.clear();
+      const events = this.recentEvents.splice(0);
+      void this.reloadQueries((query) => events.some((event) => isInvalidatedByEvent(query, event)));
     });
   }
 
@@ -76,9 +75,9 @@ export class QueryManager {
     });
   }
 
-  /** Schedules a reload of the queries that name one of `entityNames` in `refetchOn`. */
-  invalidateQueries(entityNames: readonly string[]): void {
-    for (const entityName of entityNames) this.changedEntityNames.add(entityName);
+  /** Schedules a reload of the queries whose `refetchOn` matches one of `events`. */
+  invalidateQueries(events: readonly ServerEvent[]): void {
+    this.recentEvents.push(...events);
     this.scheduleInvalidation();
   }
 

@@ -178,7 +178,7 @@ export class Session {
   private receiveEvents(events: ServerEvent[], commandId?: string): void {
     const memberId = this.context.getState().session.account?.member?.id;
     this.context.dispatch(receiveEvents({ events: memberId ? events : [], commandId }));
-    this.queries.invalidateQueries(events.map(({ name }) => name.replace(/\..*/, '')));
+    this.queries.invalidateQueries(events);
     this.showOverwriteNotices();
     if (
       events.some(

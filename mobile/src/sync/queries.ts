@@ -4,6 +4,7 @@ import {
   type EntityName,
   type FieldValues,
   getEntityDefinition,
+  getInitiativeId,
 } from '@throughline/domain/entities';
 import { createFilterPredicate } from '@throughline/domain/filters';
 import type { QueryState } from '../store/queriesSlice';
@@ -24,7 +25,22 @@ export interface ReportQuery {
 export type Query = (ScopeQuery | ReportQuery) & {
   /** An event of one of these entities reloads the query. */
   refetchOn?: EntityName[];
+  /** Restricts `refetchOn` to the events of one initiative. Defaults to the query's `initiative_id`. */
+  initiativeId?: string;
 };
+
+export function isInvalidatedByEvent(
+  query: Query,
+  { name, payload = {} }: { name: string; payload?: FieldValues },
+): boolean {
+  const entityName = query.refetchOn?.find((candidate) => name.startsWith(`${candidate}.`));
+  if (!entityName) return false;
+  const queryInitiativeIds =
+    query.initiativeId ?? ('path' in query ? query.params : query.filter).initiative_id;
+  // The event of a deletion does not name the initiative.
+  const eventInitiativeId = getInitiativeId(entityName, payload);
+  return !queryInitiativeIds || !eventInitiativeId || [queryInitiativeIds].flat().includes(eventInitiativeId);
+}
 
 export function toQueryParams(values: FieldValues): Record<string, string> {
   const entries = Object.entries(values).filter(([, value]) => value !== undefined);
