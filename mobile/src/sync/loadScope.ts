@@ -7,7 +7,7 @@ import { createScopePredicate, getQueryKey, type ScopeQuery, toQueryParams } fro
 import type { SessionContext } from './sessionContext';
 
 /** Keeps a request line under the 8 KB that proxies commonly allow. */
-const MAX_FILTER_VALUE_COUNT = 150;
+export const MAX_FILTER_VALUE_COUNT = 150;
 
 /** Splits long value lists over several requests. An empty list matches nothing and needs no request. */
 function splitFilter(filter: FieldValues): FieldValues[] {

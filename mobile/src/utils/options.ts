@@ -23,3 +23,7 @@ export function createOptions<Value extends string>(labels: Record<Value, string
 export function sortOptions<Item extends { label: string }>(options: readonly Item[]): Item[] {
   return [...options].sort((first, second) => compareText(first.label, second.label));
 }
+
+export function createNameOptions(records: readonly { id: string; name: string }[]): Option[] {
+  return sortOptions(records.map(({ id, name }) => ({ value: id, label: name })));
+}
