@@ -12,17 +12,17 @@ export const ROLE_APPEARANCES: Record<Role, { icon: IconName; color: ColorName; 
   },
   member: {
     icon: 'account-outline',
-    color: 'primary',
+    color: 'secondary',
     description: 'Works on assigned tasks, logs time and raises issues',
   },
   leader: {
     icon: 'flag-outline',
-    color: 'success',
+    color: 'primary',
     description: 'Creates and runs initiatives, and records decisions',
   },
   admin: {
     icon: 'shield-account-outline',
-    color: 'warning',
+    color: 'text',
     description: 'Edits everything, and manages people and settings',
   },
 };

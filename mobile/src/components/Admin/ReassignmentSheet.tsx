@@ -1,4 +1,5 @@
 import { type AnyEntity, getRecordTitle, type Member } from '@throughline/domain/entities';
+import { createValidationError } from '@throughline/domain/errors';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import {
   type Reassignment,
@@ -85,7 +86,9 @@ export function ReassignmentSheet({
     schema: reassignmentSchema,
     defaultValues: { task_assignee_id: null, initiative_owner_id: null, issue_owner_id: null },
     async onSubmit(data) {
-      if (Object.values(data).some(Boolean)) {
+      const hasRecipient = Object.values(data).some(Boolean);
+      if (!hasRecipient && !isDeactivation) throw createValidationError({ input: 'Choose who takes over' });
+      if (hasRecipient) {
         const request = { method: 'POST', url: `/members/${member.id}/reassign`, data };
         showToast(describeResult(await session.sendOnlineWrite(request)), { tone: 'success' });
       }

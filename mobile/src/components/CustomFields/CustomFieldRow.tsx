@@ -4,10 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { useZodForm } from '../../hooks/useZodForm';
 import { formatDate, formatNumber } from '../../utils/format';
-import { PropertyRow, SelectSheet } from '../Common';
+import { PropertyRow, SelectSheet, Sheet, Text } from '../Common';
 import { FormSheet } from '../Form';
 import { CustomFieldInput } from './CustomFieldInputs';
 import { FIELD_TYPE_ICONS, listChoiceOptions } from './fieldTypes';
+
+/** The row may truncate a longer value, so a read-only row opens it in a sheet. */
+const MAX_INLINE_LENGTH = 50;
 
 const valueFormSchema = z.object({ custom: customValuesSchema });
 
@@ -57,20 +60,26 @@ interface CustomFieldRowProps {
 }
 
 export function CustomFieldRow({ field, values, onChange }: CustomFieldRowProps): ReactNode {
-  const [isEditing, setIsEditing] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const value = values[field.id] ?? null;
+  const text = value === null ? 'Not set' : formatCustomValue(field, value);
   const ValueSheet = field.type === 'choice' ? ChoiceSheet : InputSheet;
   return (
     <>
       <PropertyRow
         icon={FIELD_TYPE_ICONS[field.type]}
         label={field.label}
-        value={value === null ? 'Not set' : formatCustomValue(field, value)}
+        value={text}
         valueColor={value === null ? 'textMuted' : 'text'}
-        onPress={onChange && (() => setIsEditing(true))}
+        onPress={onChange || text.length > MAX_INLINE_LENGTH ? () => setIsOpen(true) : undefined}
       />
-      {isEditing && onChange && (
-        <ValueSheet field={field} value={value} onChange={onChange} onClose={() => setIsEditing(false)} />
+      {isOpen && onChange && (
+        <ValueSheet field={field} value={value} onChange={onChange} onClose={() => setIsOpen(false)} />
+      )}
+      {isOpen && !onChange && (
+        <Sheet title={field.label} onClose={() => setIsOpen(false)}>
+          <Text selectable>{text}</Text>
+        </Sheet>
       )}
     </>
   );

@@ -62,7 +62,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactNode {
             />
           </RowGroup>
           <Text size={12} color="textMuted" align="center">
-            Changes here need a connection and apply to everyone at once.
+            You need a connection to make changes here.
           </Text>
         </QueryFallback>
       </ScrollContent>

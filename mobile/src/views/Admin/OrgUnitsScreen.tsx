@@ -1,6 +1,6 @@
 import type { OrgUnit } from '@throughline/domain/entities';
-import { flattenUnitTree } from '@throughline/domain/orgUnits';
-import { countBy } from 'es-toolkit';
+import { flattenUnitTree, listSubtreeIds } from '@throughline/domain/orgUnits';
+import { countBy, sumBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { ConnectionNotice } from '../../components/Account/ConnectionNotice';
@@ -27,6 +27,14 @@ export function OrgUnitsScreen(): ReactNode {
   const initiativeCounts = countBy(useEntities('initiative'), (initiative) => initiative.org_unit_id ?? '');
   const [selectedUnit, setSelectedUnit] = useState<OrgUnit | null>(null);
   const [draft, setDraft] = useState<UnitDraft | null>(null);
+
+  function describeTotals(unitId: string): string {
+    const subtreeIds = listSubtreeIds(scope.records, unitId);
+    const memberCount = sumBy(subtreeIds, (id) => memberCounts[id] ?? 0);
+    const initiativeCount = sumBy(subtreeIds, (id) => initiativeCounts[id] ?? 0);
+    return `${formatCount(memberCount, 'member')} · ${formatCount(initiativeCount, 'initiative')}`;
+  }
+
   return (
     <Screen header={<Header title="Org units" />}>
       <List
@@ -50,7 +58,7 @@ export function OrgUnitsScreen(): ReactNode {
                   </View>
                 }
                 title={unit.name}
-                subtitle={`${formatCount(memberCounts[unit.id] ?? 0, 'member')} · ${formatCount(initiativeCounts[unit.id] ?? 0, 'initiative')}`}
+                subtitle={describeTotals(unit.id)}
                 trailing={<Icon name="dots-vertical" />}
                 onPress={() => setSelectedUnit(unit)}
               />

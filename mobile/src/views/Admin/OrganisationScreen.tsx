@@ -14,7 +14,7 @@ import { useZodForm } from '../../hooks/useZodForm';
 const formSchema = organisationSettingsSchema.extend({ time_zone: z.string() });
 
 const PLAN_HINTS: Record<Plan, string> = {
-  full: 'Your company subscription is active. It is managed outside the app.',
+  full: 'Your company subscription is active.',
   limited:
     'Everyone can read, and nobody can make changes. Ask whoever runs Throughline for your company to renew the subscription.',
 };
