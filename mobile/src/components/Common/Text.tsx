@@ -29,6 +29,7 @@ export function Text({
     color: colors[color],
     textAlign: align,
     flexShrink: 1,
+    minWidth: 0,
   };
   return (
     <NativeText
