@@ -140,8 +140,9 @@ test('deletion states what it removes and offers to close instead; history recor
   await Promise.all([createChild('issue'), createChild('issue')]);
   await org.member.createRecord('time_entry', { task_id: task.id, work_date: '2026-01-05', hours: 1.5 });
   const page = await openApp(org.leader, { path: `${path}?segment=history` });
-  const events = page.getByTestId('activity-event');
-  await expect(events.filter({ hasText: 'Test member logged 1:30 on Test task' })).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Hours' }).click();
+  await expect(page.getByTestId('activity-event')).toContainText(['Test member logged 1:30 on Test task']);
+  await page.getByRole('checkbox', { name: 'All changes' }).click();
   await selectMenuAction(page, 'Change status');
   await page.getByRole('radio', { name: 'On hold' }).click();
   await expect(getVisibleText(page, 'Status: Active → On hold')).toBeVisible();

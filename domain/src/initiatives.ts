@@ -75,6 +75,14 @@ export function canDeleteTimeEntries(actor: Pick<Actor, 'role'>, hasLockedEntrie
   return !hasLockedEntries || actor.role === 'admin';
 }
 
+export function createLockedEntriesError(initiativeId: string): DomainError {
+  return new DomainError(
+    'week_locked',
+    `initiative ${initiativeId} has time entries in a submitted week, so deleting it requires role admin`,
+    { entity_type: 'initiative' },
+  );
+}
+
 export function assertBelongsToInitiative(
   entityName: EntityName,
   record: { id: string; initiative_id: string },

@@ -1,14 +1,36 @@
-import type { ReactNode } from 'react';
-import { EmptyState, GroupItem } from '../Common';
+import type { EntityName } from '@throughline/domain/entities';
+import { type ReactNode, useState } from 'react';
+import { Chip, EmptyState, FilterBar, GroupItem } from '../Common';
 import { List } from '../Layout';
 import { ActivityRow } from './ActivityRow';
 import { useActivityEvents } from './useActivityEvents';
 
 const PAGE_SIZE = 40;
 
+interface Category {
+  label: string;
+  entityNames: EntityName[];
+}
+
+/** Leaves out time entries, which outnumber every other kind of event. */
+const DEFAULT_CATEGORY: Category = {
+  label: 'All changes',
+  entityNames: ['initiative', 'milestone', 'task', 'indicator', 'measurement', 'issue'],
+};
+const CATEGORIES: Category[] = [
+  DEFAULT_CATEGORY,
+  { label: 'Hours', entityNames: ['time_entry'] },
+  { label: 'Plan', entityNames: ['initiative', 'milestone'] },
+  { label: 'Tasks', entityNames: ['task'] },
+  { label: 'Indicators', entityNames: ['indicator', 'measurement'] },
+  { label: 'Issues', entityNames: ['issue'] },
+];
+
 /** The history of an initiative and of everything in it, as the virtualised body of a screen. */
 export function HistoryList({ initiativeId }: { initiativeId: string }): ReactNode {
-  const { records, loadNextPage, ...status } = useActivityEvents({ initiative_id: initiativeId }, PAGE_SIZE);
+  const [selectedCategory, setSelectedCategory] = useState(DEFAULT_CATEGORY);
+  const filter = { initiative_id: initiativeId, entity_type: selectedCategory.entityNames };
+  const { records, loadNextPage, ...status } = useActivityEvents(filter, PAGE_SIZE);
   return (
     <List
       data={records}
@@ -16,6 +38,19 @@ export function HistoryList({ initiativeId }: { initiativeId: string }): ReactNo
       gap={0}
       keyExtractor={({ id }) => id}
       onEndReached={loadNextPage}
+      header={
+        <FilterBar>
+          {CATEGORIES.map((category) => (
+            <Chip
+              key={category.label}
+              role="checkbox"
+              label={category.label}
+              isSelected={category === selectedCategory}
+              onPress={() => setSelectedCategory(category)}
+            />
+          ))}
+        </FilterBar>
+      }
       renderItem={({ item, index }) => (
         <GroupItem isFirst={index === 0} isLast={index === records.length - 1}>
           <ActivityRow event={item} openRecordId={initiativeId} />
@@ -24,7 +59,7 @@ export function HistoryList({ initiativeId }: { initiativeId: string }): ReactNo
       emptyState={
         <EmptyState
           icon="history"
-          title="No history yet"
+          title="Nothing to show yet"
           message="Changes appear here once they are saved."
         />
       }

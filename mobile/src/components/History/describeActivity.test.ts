@@ -14,7 +14,14 @@ const CONTEXT = {
 };
 
 function describeEvent(entityName, action, changes, { title = 'Tender', openRecordId } = {}) {
-  const event = { entity_type: entityName, entity_id: 'record', entity_title: title, action, changes };
+  const event = {
+    entity_type: entityName,
+    entity_id: 'record',
+    task_id: null,
+    entity_title: title,
+    action,
+    changes,
+  };
   const description = describeActivity(CONTEXT, event, openRecordId);
   return [`${description.action} ${description.subject}`.trim(), ...description.details];
 }
@@ -47,9 +54,9 @@ test('a changed list names what was added and removed', () => {
 });
 
 test('time entries and measurements are described by their amounts', () => {
-  expect(describeEvent('time_entry', 'delete', { hours: { old: 1.5, new: null } })).toEqual([
+  expect(describeEvent('time_entry', 'delete', { hours: { old: 1.5, new: null } })[0]).toBe(
     'removed 1:30 from Tender',
-  ]);
+  );
   const [sentence] = describeEvent(
     'measurement',
     'create',

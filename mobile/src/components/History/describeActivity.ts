@@ -7,6 +7,8 @@ import { formatDate } from '../../utils/format';
 import { formatIndicatorValue } from '../../utils/indicatorFormat';
 
 const MAX_VALUE_LENGTH = 120;
+/** Long content that the event of a create does not repeat. */
+const CONTENT_PATH_PATTERN = /^(description|rationale|expected_outcome|checklist\.)/;
 const ACTION_VERBS = { create: 'created', update: 'changed', delete: 'deleted' };
 
 /** Reads as "<actor> <action> <subject>", with one line per changed field below. */
@@ -44,7 +46,7 @@ function listChangeLines(context: FormatContext, event: ActivityEvent): string[]
   if (event.action === 'delete') return [];
   const titleField = getEntityDefinition(event.entity_type).historyTitleField;
   return Object.keys(event.changes)
-    .filter((path) => event.action === 'update' || path !== titleField)
+    .filter((path) => event.action === 'update' || (path !== titleField && !CONTENT_PATH_PATTERN.test(path)))
     .map((path) => `${upperFirst(formatFieldLabel(context, path))}: ${describeChange(context, event, path)}`);
 }
 
@@ -60,7 +62,10 @@ function describeUnnamedRecord(context: FormatContext, event: ActivityEvent): Pa
       if (action === 'update') return { action: 'changed a time entry on' };
       return {
         action: isCreate ? `logged ${formatValue('hours')} on` : `removed ${formatValue('hours')} from`,
-        details: compact([formatValue('work_date'), truncateText(formatValue('note'), MAX_VALUE_LENGTH)]),
+        details: compact([
+          `Worked on ${formatValue('work_date')}`,
+          truncateText(formatValue('note'), MAX_VALUE_LENGTH),
+        ]),
       };
     case 'timesheet_submission':
       return {
@@ -81,7 +86,7 @@ function describeUnnamedRecord(context: FormatContext, event: ActivityEvent): Pa
       return {
         action: actions[action] + (indicator ? ' for' : ''),
         subject: indicator?.name ?? '',
-        ...(action !== 'update' && { details: [formatDate(title)] }),
+        ...(action !== 'update' && { details: [`Measured on ${formatDate(title)}`] }),
       };
     }
     default:
@@ -96,9 +101,10 @@ export function describeActivity(
   openRecordId?: string,
 ): ActivityDescription {
   const isOpenRecord = event.entity_id === openRecordId;
+  const isEntryOfOpenTask = event.entity_type === 'time_entry' && event.task_id === openRecordId;
   return {
     action: `${ACTION_VERBS[event.action]} ${isOpenRecord ? 'this' : 'the'} ${ENTITY_LABELS[event.entity_type]}`,
-    subject: isOpenRecord ? '' : event.entity_title,
+    subject: isOpenRecord ? '' : isEntryOfOpenTask ? 'this task' : event.entity_title,
     details: listChangeLines(context, event),
     ...describeUnnamedRecord(context, event),
   };

@@ -42,7 +42,7 @@ export function IndicatorsSection({ initiative }: { initiative: Initiative }): R
           <Card>
             <Notice
               icon={ENTITY_ICONS.indicator}
-              text="No indicators yet. They show whether the work has its effect."
+              text="No indicators yet. They track results against a target."
             />
           </Card>
         </QueryFallback>

@@ -3,10 +3,13 @@ import type { Initiative } from '@throughline/domain/entities';
 import { type ReactNode, useState } from 'react';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
-import { formatMoney, formatShortDate } from '../../utils/format';
+import { formatCompactNumber, formatMoney, formatShortDate } from '../../utils/format';
 import { describeBudgetShare } from '../../utils/indicatorFormat';
 import { Button, Card, Icon, Inline, ProgressBar, Section, Stat, Text } from '../Common';
 import { RecordSpendSheet } from './RecordSpendSheet';
+
+/** A larger amount would wrap in half the width of a small phone. */
+const MAX_EXACT_AMOUNT = 10_000_000;
 
 function SpendSummary({ spend, budget }: { spend: number; budget: number }): ReactNode {
   const { currency } = useOrganisation();
@@ -37,7 +40,9 @@ export function BudgetSection({ initiative }: { initiative: Initiative }): React
   const spendDate = useEntity('indicator', indicatorId)?.latest_measured_on;
   const [isRecording, setIsRecording] = useState(false);
   const formatAmount = (amount: number | null): string =>
-    amount === null ? '—' : formatMoney(amount, currency);
+    amount === null
+      ? '—'
+      : (amount < MAX_EXACT_AMOUNT ? formatMoney : formatCompactNumber)(Math.round(amount), currency);
   return (
     <Section
       title="Spend"

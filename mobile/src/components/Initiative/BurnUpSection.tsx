@@ -25,9 +25,12 @@ function describeScheduleVariance(initiative: Initiative, currentDate: CalendarD
 
 export function BurnUpSection({ initiative }: { initiative: Initiative }): ReactNode {
   const currentDate = useCurrentDate();
-  const { data = { items: [] }, ...status } = useReport<BurnUp>(`/initiatives/${initiative.id}/burn-up`, {}, [
-    'task',
-  ]);
+  const { data = { items: [] }, ...status } = useReport<BurnUp>(
+    `/initiatives/${initiative.id}/burn-up`,
+    {},
+    ['task'],
+    initiative.id,
+  );
   const { done, scope, schedule } = calculateBurnUpSeries(initiative, data, currentDate);
   const getTaskCount = (date: CalendarDate): number => scope.find((point) => point.date === date)?.value ?? 0;
   return (

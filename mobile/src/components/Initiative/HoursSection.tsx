@@ -38,10 +38,12 @@ function HoursBar({ hours, showsPercent }: { hours: Hours; showsPercent: boolean
 function MemberHoursCard({ initiativeId }: { initiativeId: string }): ReactNode {
   const members = useTable('member');
   const [isExpanded, setIsExpanded] = useState(false);
-  const { data, ...status } = useReport<MemberHours>(`/initiatives/${initiativeId}/member-hours`, {}, [
-    'task',
-    'time_entry',
-  ]);
+  const { data, ...status } = useReport<MemberHours>(
+    `/initiatives/${initiativeId}/member-hours`,
+    {},
+    ['task', 'time_entry'],
+    initiativeId,
+  );
   const items = data?.items ?? [];
   const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   return (

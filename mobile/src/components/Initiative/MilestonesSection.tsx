@@ -27,7 +27,7 @@ export function MilestonesSection({ initiative }: { initiative: Initiative }): R
           <Card>
             <Notice
               icon={ENTITY_ICONS.milestone}
-              text="No milestones yet. They mark the dates that matter."
+              text="No milestones yet. They group tasks under a key date."
             />
           </Card>
         </QueryFallback>

@@ -71,5 +71,11 @@ export function SummaryCard({ initiative }: { initiative: Initiative }): ReactNo
 
 const styles = StyleSheet.create({
   warnings: { marginVertical: -8 },
-  warning: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: sizes.touchTarget },
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 8,
+  },
 });

@@ -1,10 +1,11 @@
 import type { Initiative } from '@throughline/domain/entities';
 import type { DeletionSummary } from '@throughline/domain/initiativeReports';
-import { canDeleteTimeEntries } from '@throughline/domain/initiatives';
+import { canDeleteTimeEntries, createLockedEntriesError } from '@throughline/domain/initiatives';
 import { ConnectionError, hasErrorCode } from '../../api/http';
 import { useCloseRecordScreens } from '../../hooks/useCloseRecordScreens';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCurrentMember, useSession } from '../../hooks/useSession';
+import { getErrorMessage } from '../../utils/errorMessages';
 import { formatCount } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 
@@ -40,7 +41,7 @@ export function useDeleteInitiative(onClosed?: () => void): (initiative: Initiat
   }
 
   async function explainLockedEntries({ id, status }: Initiative): Promise<void> {
-    const message = 'It has hours in submitted weeks, so only an admin can delete it.';
+    const message = getErrorMessage(createLockedEntriesError(id));
     if (status === 'closed') return showToast(message, { tone: 'error' });
     if (await confirmAction({ title: 'Close this initiative instead?', message, confirmLabel: 'Close it' }))
       await closeInitiative(id);

@@ -13,6 +13,7 @@ import { useScope } from '../../hooks/useQueries';
 import { useWrites } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { ENTITY_ICONS } from '../../theme/appearances';
+import { formatNumber } from '../../utils/format';
 
 function IndicatorDetail({ indicator }: { indicator: Indicator }): ReactNode {
   const { id, unit, initiative_id: initiativeId } = indicator;
@@ -46,7 +47,7 @@ function IndicatorDetail({ indicator }: { indicator: Indicator }): ReactNode {
         header={
           <IndicatorSummary indicator={indicator} isSpend={isSpend}>
             {canEdit && <Button icon="plus" label={createLabel} onPress={() => setSheet('create')} />}
-            {records.length > 0 && <Section title="Measurements" detail={records.length} />}
+            {records.length > 0 && <Section title="Measurements" detail={formatNumber(records.length)} />}
           </IndicatorSummary>
         }
         renderItem={({ item, index }) => (

@@ -11,7 +11,7 @@ import { createStatusUpdateDraft } from '../../components/Initiative/statusUpdat
 import { RecordScreen } from '../../components/Layout';
 import { useHealthReasons } from '../../hooks/useHealthReasons';
 import { useReport } from '../../hooks/useQueries';
-import { useWrites } from '../../hooks/useSession';
+import { useIsOnline, useWrites } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -19,6 +19,8 @@ const formSchema = z.object({ body: bodySchema, mentioned_member_ids: idListSche
 
 function StatusUpdateForm({ initiative }: { initiative: Initiative }): ReactNode {
   const writes = useWrites();
+  const isOnline = useIsOnline();
+  const period = initiative.last_status_update_at ? 'since the last update' : 'so far';
   const reasons = useHealthReasons([initiative]).map(({ text }) => text);
   const { data, isLoading } = useReport<StatusChanges>(
     `/initiatives/${initiative.id}/status-changes`,
@@ -51,7 +53,11 @@ function StatusUpdateForm({ initiative }: { initiative: Initiative }): ReactNode
         <ProgressBar percent={initiative.progress} />
       </Stack>
       <Notice
-        text={`This draft lists what changed ${initiative.last_status_update_at ? 'since the last update' : 'so far'}. Add what it means and what you need.`}
+        text={
+          isOnline
+            ? `This draft lists what changed ${period}. Add what it means and what you need.`
+            : 'You are offline, so this draft may leave out recent changes.'
+        }
       />
       {isLoading ? (
         <Skeleton cardCount={1} />

@@ -1,10 +1,10 @@
 import type { Initiative } from '@throughline/domain/entities';
-import { DomainError } from '@throughline/domain/errors';
 import { assertSpendIndicator } from '@throughline/domain/indicators';
 import {
   assertDateOrder,
   calculateProgress,
   canDeleteTimeEntries,
+  createLockedEntriesError,
   evaluateHealth,
   type HealthInput,
 } from '@throughline/domain/initiatives';
@@ -55,12 +55,8 @@ export const initiativeResource: Resource<'initiative'> = {
   },
 
   async beforeDelete(context, { id }) {
-    if (canDeleteTimeEntries(context.actor, await hasLockedEntries(context, id))) return;
-    throw new DomainError(
-      'week_locked',
-      `initiative ${id} has time entries in a submitted week, so deleting it requires role admin`,
-      { entity_type: 'initiative' },
-    );
+    if (!canDeleteTimeEntries(context.actor, await hasLockedEntries(context, id)))
+      throw createLockedEntriesError(id);
   },
 
   async afterWrite(context, { previous, current, record, hasChanged }) {
