@@ -36,11 +36,11 @@ export function isPlaceholder(cell: Cell): boolean {
   return PLACEHOLDER_PATTERN.test(String(cell));
 }
 
-/** Extends `readAmount` by Excel's accounting and scientific formats. */
+/** Extends `readAmount` by scientific notation and the accounting forms `(5)` and `5-`. */
 export function readNumber(text: string, separator: DecimalSeparator): number | null {
   if (text.length > MAX_NUMBER_LENGTH) return null;
   if (/^-?\d([.,]\d+)?e[-+]?\d+$/i.test(text)) return Number(text.replace(',', '.'));
-  return readAmount(text.replace(/^\((.+)\)$/, '-$1'), separator);
+  return readAmount(text.replace(/^\((.+)\)$|^(.+)-$/, '-$1$2'), separator);
 }
 
 export const textReader: CellReader = { readCell: String };

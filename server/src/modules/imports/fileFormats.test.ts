@@ -2,6 +2,7 @@ import { pick } from 'es-toolkit';
 import { describe, expect } from 'vitest';
 import { test } from '../../../test/fixtures';
 import { createImportTarget, createRowsXml, createXlsx } from '../../../test/spreadsheets';
+import { readNumber } from './cellReaders';
 import { readDate } from './readDate';
 
 async function previewFile(org, content, options = {}) {
@@ -68,6 +69,15 @@ describe('spellings of one file', () => {
       expect(readDate(text, 'dmy')).toBeNull();
     },
   );
+
+  test.for(['-30,75', '30,75-', '(30,75)', '-3,075E+01'])('the number %s is -30.75', (text) => {
+    expect(readNumber(text, ',')).toBe(-30.75);
+  });
+
+  test('a ruled line and a repeated header are not records', async ({ org }) => {
+    const { values } = await previewFile(org, 'Title,Notes\n---,---\nA,\nTitle,Notes\nB,');
+    expect(values.map(({ title }) => title)).toEqual(['A', 'B']);
+  });
 
   test('a single column keeps its commas', async ({ org }) => {
     const { values } = await previewFile(org, 'Title\nBuy desks, chairs\nTask');
@@ -141,6 +151,15 @@ describe('text that cannot be trusted', () => {
   test('UTF-8 that is read as a regional encoding is an error', async ({ org }) => {
     const { errors } = await previewFile(org, 'Title\nPrüfung', { encoding: 'windows-1252' });
     expect(listLocations(errors)).toEqual([[2, 'Title', 'invalid_encoding']]);
+  });
+
+  test('a formula error in a workbook is an error', async ({ org }) => {
+    const rowsXml = createRowsXml([
+      ['Title', 'Due'],
+      ['A', 0],
+    ]).replace('><v>0</v>', ' t="e"><v>#REF!</v>');
+    const { errors } = await previewFile(org, createXlsx({ Plan: rowsXml }));
+    expect(listLocations(errors)).toEqual([[2, 'Due', 'invalid_value']]);
   });
 
   test('an unquoted delimiter and an unclosed quotation mark are errors', async ({ org }) => {

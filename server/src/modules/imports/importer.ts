@@ -15,6 +15,7 @@ export interface Importer {
   createInput(values: FieldValues, getReporter: (field: string) => ProblemReporter): FieldValues;
   /** Throws `limit_exceeded` where `newCount` more records do not fit. */
   assertCapacity?(newCount: number): void;
+  /** Each input has an `id`. */
   writeRecords(inputs: readonly FieldValues[]): Promise<void>;
 }
 

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { type CreateInput, initiativeDefinition } from '@throughline/domain/entities';
+import { type Initiative, initiativeDefinition } from '@throughline/domain/entities';
 import { applyFieldPaths } from '@throughline/domain/fieldPaths';
 import { parseInput } from '@throughline/domain/fields';
 import { assertDateOrder } from '@throughline/domain/initiatives';
@@ -70,12 +69,9 @@ export async function createInitiativeImporter(context: MemberContext): Promise<
     },
 
     async writeRecords(inputs) {
-      const initiatives = inputs.map((input) => ({
-        ...(input as CreateInput<'initiative'>),
-        id: randomUUID(),
-      }));
+      const initiatives = inputs as Pick<Initiative, 'id' | 'name' | 'owner_id'>[];
       await insertRecords(context, 'initiative', initiatives);
-      const initiativeCounts = countBy(initiatives, (initiative) => String(initiative.owner_id));
+      const initiativeCounts = countBy(initiatives, (initiative) => initiative.owner_id);
       // createNotifications keeps the first draft of each owner.
       await createNotifications(
         context,
@@ -85,7 +81,7 @@ export async function createInitiativeImporter(context: MemberContext): Promise<
           target_type: 'initiative',
           target_id: id,
           target_title: name,
-          details: { initiative_count: initiativeCounts[String(ownerId)] ?? 1 },
+          details: { initiative_count: initiativeCounts[ownerId] ?? 1 },
         })),
       );
     },

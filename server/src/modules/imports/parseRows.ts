@@ -50,6 +50,14 @@ function validateHeader({ table: { header, dataRows }, columns, importer, log }:
   if (dataRows.length === 0) reporter.addError('missing_value', 'There are no rows under the header.');
 }
 
+/** A ruled line, a code fence, or the header repeated where two files were joined. */
+function isSeparatorRow({ cells }: SheetRow, header: SheetRow): boolean {
+  return (
+    cells.every((cell) => /^([-=_`]{3,})?$/.test(String(cell))) ||
+    (cells.length > 1 && isEqual(cells, header.cells))
+  );
+}
+
 /** A row that holds a label such as "Total" and otherwise only numbers. */
 function isTotalRow({ cells }: SheetRow): boolean {
   const [label = '', ...values] = cells.filter(isFilled).map(String);
@@ -103,10 +111,7 @@ export async function parseRows(parseOptions: ParseOptions): Promise<ParsedRow[]
   validateHeader(parseOptions);
   if (log.summary.error_count > 0) return [];
 
-  // A header is repeated where two files were joined, or on each printed page.
-  const rows = table.dataRows.filter(
-    ({ cells }) => cells.length === 1 || !isEqual(cells, table.header.cells),
-  );
+  const rows = table.dataRows.filter((row) => !isSeparatorRow(row, table.header));
   const columns = resolveConventions(parseOptions.columns, rows, options);
   const parsedRows: ParsedRow[] = [];
   for (const batch of chunk(rows, ROW_BATCH_SIZE)) {

@@ -10,6 +10,8 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const DELIMITER_SAMPLE_LENGTH = 64 * 1024;
 /** Includes empty rows. */
 const MAX_PARSED_ROW_COUNT = COUNT_LIMITS.import_rows * 3;
+/** Excel's limit. A cell that is cut to it is still too long for any field. */
+const MAX_CELL_LENGTH = 32_767;
 
 function parseRows(text: string, delimiter: string): { rows: SheetRow[]; remainder: string } {
   // Fast mode splits the whole text into lines before it applies `preview`.
@@ -20,7 +22,7 @@ function parseRows(text: string, delimiter: string): { rows: SheetRow[]; remaind
     fastMode: false,
   });
   const invalidIndexes = new Set(errors.map(({ row }) => row));
-  const rows = toSheetRows(data, (value) => unescapeFormula(value.trim()));
+  const rows = toSheetRows(data, (value) => unescapeFormula(value.trim().slice(0, MAX_CELL_LENGTH)));
   return {
     rows: rows.map((row) => ({ ...row, hasInvalidQuotes: invalidIndexes.has(row.rowNumber - 1) })),
     remainder: text.slice(meta.cursor),

@@ -83,8 +83,14 @@ function toCell(value: CellValue | null): Cell {
 
 async function parseWorkbook(file: Buffer): Promise<Sheet[]> {
   const parts = await extractXmlParts(file);
-  const sheetParts = [...parts.values()].filter((part) => part.includes('sheetData'));
-  const cellCount = sumBy(sheetParts, (part) => countGridCells(part.toString()));
+  let cellCount = 0;
+  for (const [path, part] of parts) {
+    if (!part.includes('sheetData')) continue;
+    // The reader returns an error cell, such as #REF!, as empty. As text it is reported instead of being lost.
+    const xml = part.toString().replaceAll(' t="e"', ' t="str"');
+    cellCount += countGridCells(xml);
+    parts.set(path, Buffer.from(xml));
+  }
   if (cellCount > MAX_CELL_COUNT) {
     throw createOversizeError(`the XLSX file spans ${cellCount} cells, over the limit of ${MAX_CELL_COUNT}`);
   }

@@ -229,8 +229,7 @@ B,Test leader,,,2027-01-01,2027-12-31
 C,Test member,Moon base,,2027-01-01,2027-12-31`;
     const { warnings } = await importInitiatives(org.admin, content);
     expect(warnings.map((warning) => warning.column_name)).toEqual(['Owner', 'Department']);
-    const initiatives = await org.admin.listRecords('initiative');
-    expect(initiatives.sort((first, second) => first.name.localeCompare(second.name))).toMatchObject([
+    expect(await org.admin.listRecords('initiative')).toMatchObject([
       { owner_id: org.leader.id, org_unit_id: unit.id, status: 'on_hold' },
       { owner_id: org.leader.id, status: 'draft' },
       { owner_id: org.admin.id, org_unit_id: null },

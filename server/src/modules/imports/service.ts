@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { ImportOptions, ImportResult } from '@throughline/domain/imports';
 import { compact, partition } from 'es-toolkit';
 import type { MemberContext } from '../../services';
@@ -51,7 +52,11 @@ export async function importFile(
   importer.assertCapacity?.(newRows.length);
 
   const shouldWrite = !options.dry_run && log.summary.error_count === 0;
-  if (shouldWrite) await importer.writeRecords(newRows.map(({ input }) => input));
+  if (shouldWrite) {
+    // The records share created_at, so ascending ids keep the order of the file in lists.
+    const ids = newRows.map(() => randomUUID()).sort();
+    await importer.writeRecords(newRows.map(({ input }, index) => ({ ...input, id: ids[index] })));
+  }
   return {
     ...log.summary,
     fields: fields.map(({ field, label }) => ({ field, label })),
