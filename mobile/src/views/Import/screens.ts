@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { ImportScreen } from './ImportScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const importScreens: ScreenDefinition[] = [];
+export const importScreens: ScreenDefinition[] = [
+  { name: 'Import', path: 'import', component: ImportScreen },
+];
