@@ -1,4 +1,4 @@
-import { deburr, difference, union } from 'es-toolkit';
+import { deburr, difference, sortBy, union } from 'es-toolkit';
 import { z } from 'zod';
 import type { Member } from './entities';
 import { bodySchema, idListSchema } from './fields';
@@ -143,11 +143,12 @@ export function suggestMention(body: string, cursorIndex: number, nameIndex: Nam
   const start = listMentionStarts(text).at(-1);
   if (start === undefined) return undefined;
   const query = normalizeName(text.slice(start + 1));
-  const memberIds = [...nameIndex.values()]
+  const entries = [...nameIndex.values()]
     .flat()
-    .filter(({ member, fullName }) => member.active && ` ${fullName}`.includes(` ${query}`))
-    .sort((first, second) => (first.fullName < second.fullName ? -1 : 1))
-    .map(({ member }) => member.id);
+    .filter(({ member, fullName }) => member.active && ` ${fullName}`.includes(` ${query}`));
+  const memberIds = sortBy(entries, [({ fullName }) => (fullName.startsWith(query) ? 0 : 1), 'fullName']).map(
+    ({ member }) => member.id,
+  );
   if (memberIds.length === 0) return undefined;
   // With the cursor inside a complete name, a suggestion replaces all of that name.
   const completeName = matchMention({ body, mentioned_member_ids: [] }, start, nameIndex);

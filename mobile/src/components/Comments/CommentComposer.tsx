@@ -40,7 +40,7 @@ export function CommentComposer({ targetType, targetId }: CommentTarget): ReactN
         placeholder="Add a comment"
         isLabelHidden
         fillColor="surface"
-        style={styles.input}
+        style={[styles.input, isEmpty && styles.emptyInput]}
         trailing={
           <IconButton icon="send" label="Send" color="primary" isDisabled={isEmpty} onPress={sendComment} />
         }
@@ -50,4 +50,7 @@ export function CommentComposer({ targetType, targetId }: CommentTarget): ReactN
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: sizes.touchTarget, maxHeight: 160 } });
+const styles = StyleSheet.create({
+  input: { minHeight: sizes.touchTarget, maxHeight: 160 },
+  emptyInput: { maxHeight: 50 },
+});

@@ -36,11 +36,13 @@ function useRemoteSource(imagePath: string | null): ImageSource | undefined {
       .catch(() => '')
       .then((token) => {
         if (effect.isCancelled) return;
-        setSource({
+        const newSource = {
           uri: apiUrl.replace(/\/$/, '') + imagePath,
           cacheKey: imagePath,
           headers: { Authorization: `Bearer ${token}` },
-        });
+        };
+        // Losing the connection must not reload an image that is already shown.
+        setSource((previous) => (!isOnline && previous?.cacheKey === imagePath ? previous : newSource));
       });
     return () => {
       effect.isCancelled = true;

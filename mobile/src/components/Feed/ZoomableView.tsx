@@ -9,14 +9,8 @@ const MAX_SCALE = 6;
 const ZOOM_STEP = 2;
 const CENTER = { x: 0, y: 0 };
 
-interface Point {
-  x: number;
-  y: number;
-}
-
-interface Transform extends Point {
-  scale: number;
-}
+type Point = { x: number; y: number };
+type Transform = Point & { scale: number };
 
 /** Scales by `factor` around `focus`, and keeps the content over the viewport. Points are relative to its centre. */
 function scaleTransform(transform: Transform, factor: number, focus: Point, halfSize: Point): Transform {
@@ -42,7 +36,7 @@ export function ZoomableView({ children }: { children: ReactNode }): ReactNode {
   const zoomAtPoint = (factor: number, point: Point, isAnimated: boolean): void => {
     'worklet';
     const focus = { x: point.x - halfSize.get().x, y: point.y - halfSize.get().y };
-    const target = { ...scaleTransform(transform.get(), factor, focus, halfSize.get()) };
+    const target = scaleTransform(transform.get(), factor, focus, halfSize.get());
     transform.set(isAnimated ? withTiming(target) : target);
   };
 

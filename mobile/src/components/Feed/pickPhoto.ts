@@ -12,7 +12,7 @@ const JPEG_QUALITY = 0.75;
 /** The manipulator applies the EXIF orientation when it loads a file, and writes no metadata. */
 async function shrinkPhoto(uri: string): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
-  // The picker reports the dimensions before rotation on some Android devices, so they are read here.
+  // The picker's dimensions can be 0, so they are read from the loaded image.
   const original = await context.renderAsync();
   const { width, height } = original;
   if (Math.max(width, height) > MAX_DIMENSION) {

@@ -6,7 +6,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { ENTITY_ICONS, ISSUE_SEVERITY_COLORS } from '../../theme/appearances';
-import { Badge, PendingBadge, Row, Stack } from '../Common';
+import { PendingBadge, Row, Text } from '../Common';
 
 export function IssueRow({
   issue,
@@ -25,15 +25,18 @@ export function IssueRow({
     <Row
       testID="issue"
       title={issue.title}
-      subtitle={compact(details).join(' · ')}
+      subtitle={
+        <>
+          <Text size={12} weight="semibold" color={isOpen ? severityColor : 'textMuted'}>
+            {ISSUE_SEVERITY_LABELS[issue.severity]}
+          </Text>
+          {` · ${compact(details).join(' · ')}`}
+        </>
+      }
       icon={isOpen ? ENTITY_ICONS.issue : 'check-circle-outline'}
       iconColor={isOpen ? severityColor : 'success'}
-      trailing={
-        <Stack gap={4} align="flex-end">
-          <Badge label={ISSUE_SEVERITY_LABELS[issue.severity]} color={isOpen ? severityColor : 'textMuted'} />
-          <PendingBadge id={issue.id} />
-        </Stack>
-      }
+      badge={<PendingBadge id={issue.id} />}
+      trailing={null}
       onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
     />
   );

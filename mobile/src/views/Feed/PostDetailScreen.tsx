@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Post } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
 import { CommentThread } from '../../components/Comments/CommentThread';
-import { HealthBadge, Row, RowGroup } from '../../components/Common';
+import { Row, RowGroup } from '../../components/Common';
 import { PostCard } from '../../components/Feed/PostCard';
 import { Header, RecordScreen, Screen, ScrollContent } from '../../components/Layout';
 import { useEntity } from '../../hooks/useEntities';
@@ -22,7 +22,6 @@ function PostDetail({ post }: { post: Post }): ReactNode {
               icon={ENTITY_ICONS.initiative}
               title={initiative.name}
               titleSize={14}
-              badge={<HealthBadge health={initiative.health} />}
               onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}
             />
           </RowGroup>
