@@ -37,14 +37,13 @@ export function useMoveTask(): MoveTask {
       await writeMove(id, currentStatus, status, { preferred_position: position });
   }
 
-  async function offerIssue(subject: string, initiativeId: string, taskId?: string): Promise<void> {
-    const isConfirmed = await confirmAction({
+  function confirmIssue(subject: string): Promise<boolean> {
+    return confirmAction({
       title: 'Raise an issue?',
       message: `Say what is blocking ${subject}, so that someone can resolve it.`,
       confirmLabel: 'Raise issue',
       cancelLabel: 'Not now',
     });
-    if (isConfirmed) navigation.navigate('IssueEditor', { initiativeId, taskId });
   }
 
   return async (tasks, status, placement) => {
@@ -58,11 +57,20 @@ export function useMoveTask(): MoveTask {
       ? `“${truncateText(firstTask.title, MAX_TITLE_LENGTH)}”`
       : formatCount(movedTasks.length, 'task');
     const isReordered = firstTask.status === status;
-    showToast(isReordered ? `Reordered ${subject}` : `Moved ${subject} to ${TASK_STATUS_LABELS[status]}`, {
-      tone: status === 'done' && !isReordered ? 'success' : 'info',
-      action: { label: 'Undo', onPress: () => restoreTasks(movedTasks, status) },
-    });
-    if (status === 'blocked' && !isReordered)
-      void offerIssue(subject, firstTask.initiative_id, isSingleTask ? firstTask.id : undefined);
+    const offerUndo = (): void =>
+      showToast(isReordered ? `Reordered ${subject}` : `Moved ${subject} to ${TASK_STATUS_LABELS[status]}`, {
+        tone: status === 'done' && !isReordered ? 'success' : 'info',
+        action: { label: 'Undo', onPress: () => restoreTasks(movedTasks, status) },
+      });
+    if (status !== 'blocked' || isReordered) return offerUndo();
+
+    // The move is complete, so the caller does not wait for the answer.
+    const issueParams = {
+      initiativeId: firstTask.initiative_id,
+      ...(isSingleTask && { taskId: firstTask.id }),
+    };
+    void confirmIssue(subject).then((isConfirmed) =>
+      isConfirmed ? navigation.navigate('IssueEditor', issueParams) : offerUndo(),
+    );
   };
 }

@@ -1,5 +1,5 @@
 import type { TaskStatus } from '@throughline/domain/entities';
-import { calculateEdgeDepth, COLUMN_HEADER_HEIGHT, type Point } from './boardLayout';
+import { calculateEdgeDepth, LIST_TOP, type Point } from './boardLayout';
 import type { BoardViewport } from './BoardViewport';
 
 const HORIZONTAL_ZONE_SIZE = 40;
@@ -27,11 +27,7 @@ export class AutoScroller {
       viewport.scrollToColumn(viewport.getVisibleStatus(direction));
     }
 
-    const depth = calculateEdgeDepth(
-      point.y - COLUMN_HEADER_HEIGHT,
-      viewport.getListHeight(status),
-      VERTICAL_ZONE_SIZE,
-    );
+    const depth = calculateEdgeDepth(point.y - LIST_TOP, viewport.getListHeight(status), VERTICAL_ZONE_SIZE);
     const distance = depth * Math.abs(depth) * MAX_POINTS_PER_MS * elapsedMs;
     this.offsets =
       depth === 0 ? {} : { [status]: viewport.scrollColumn(status, distance, this.offsets[status]) };

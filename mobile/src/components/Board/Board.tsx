@@ -24,7 +24,14 @@ interface BoardProps extends ColumnOptions {
   quickAddStatus: TaskStatus | null;
 }
 
-export function Board({ columns, initialStatus, quickAddStatus, ...columnOptions }: BoardProps): ReactNode {
+export function Board({
+  columns,
+  initialStatus,
+  quickAddStatus,
+  onPressTask,
+  onOpenMenu,
+  ...columnOptions
+}: BoardProps): ReactNode {
   const moveTask = useMoveTask();
   const insets = useSafeAreaInsets();
   const width = useWindowDimensions().width - insets.left - insets.right;
@@ -40,11 +47,13 @@ export function Board({ columns, initialStatus, quickAddStatus, ...columnOptions
     await moveTask(task, status, { after_task_id: afterTaskId });
   }
 
-  const { gesture, pointer, dragState } = useCardDrag(viewport, {
+  const { gesture, pointer, dragState, isGestureActive } = useCardDrag(viewport, {
     isEnabled: hasRole(useCurrentMember(), 'member') && !columnOptions.selectedIds,
     canDragTask: columnOptions.canEditTask,
     onDrop: dropTask,
   });
+  const pressTask = (task: Task): unknown => isGestureActive() || onPressTask(task);
+  const openMenu = (taskId: string): unknown => isGestureActive() || onOpenMenu(taskId);
 
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const lastTaskId = quickAddStatus && columns[quickAddStatus].at(-1)?.id;
@@ -62,64 +71,63 @@ export function Board({ columns, initialStatus, quickAddStatus, ...columnOptions
     target?.afterTaskId !== undefined &&
     isSamePlacement(columns[target.status], dragState.task.id, target.afterTaskId);
   return (
-    <View style={styles.board}>
-      <StatusStrip
-        columns={columns}
-        visibleStatus={isPaged ? visibleStatus : null}
-        isDragging={dragState !== null}
-        dropStatus={target?.afterTaskId === undefined ? target?.status : undefined}
-        onPress={(status) => viewport.scrollToColumn(status)}
-      />
-      <GestureDetector gesture={gesture} touchAction="manipulation">
-        <View style={styles.columnArea}>
-          <ScrollView
-            ref={(pager) => viewport.setPager(pager)}
-            horizontal
-            scrollEnabled={isPaged}
-            snapToInterval={columnStride}
-            decelerationRate="fast"
-            disableIntervalMomentum
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={16}
-            contentContainerStyle={styles.columns}
-            onContentSizeChange={() => viewport.scrollToColumn(quickAddStatus ?? visibleStatus, false)}
-            onScroll={({ nativeEvent }) => {
-              viewport.setPagerOffset(nativeEvent.contentOffset.x);
-              setVisibleStatus(viewport.getVisibleStatus());
-            }}
-          >
-            {TASK_STATUSES.map((status) => (
-              <BoardColumn
-                key={status}
-                {...columnOptions}
-                status={status}
-                tasks={columns[status]}
-                width={columnWidth}
-                viewport={viewport}
-                draggedTaskId={dragState?.task.id}
-                dropAfterTaskId={
-                  target?.status === status && !isTargetUnchanged ? target.afterTaskId : undefined
-                }
-              />
-            ))}
-          </ScrollView>
-          {dragState && (
-            <DragOverlay
-              task={dragState.task}
-              pointerOffset={dragState.pointerOffset}
-              pointer={pointer}
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View style={styles.board}>
+        <StatusStrip
+          columns={columns}
+          visibleStatus={isPaged ? visibleStatus : null}
+          isDragging={dragState !== null}
+          dropStatus={target?.afterTaskId === undefined ? target?.status : undefined}
+          onPress={(status) => viewport.scrollToColumn(status)}
+        />
+        <ScrollView
+          ref={(pager) => viewport.setPager(pager)}
+          horizontal
+          scrollEnabled={isPaged}
+          snapToInterval={columnStride}
+          decelerationRate="fast"
+          disableIntervalMomentum
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          scrollEventThrottle={16}
+          contentContainerStyle={styles.columns}
+          onContentSizeChange={() => viewport.scrollToColumn(quickAddStatus ?? visibleStatus, false)}
+          onScroll={({ nativeEvent }) => {
+            viewport.setPagerOffset(nativeEvent.contentOffset.x);
+            setVisibleStatus(viewport.getVisibleStatus());
+          }}
+        >
+          {TASK_STATUSES.map((status) => (
+            <BoardColumn
+              key={status}
+              {...columnOptions}
+              onPressTask={pressTask}
+              onOpenMenu={openMenu}
+              status={status}
+              tasks={columns[status]}
               width={columnWidth}
+              viewport={viewport}
+              draggedTaskId={dragState?.task.id}
+              dropAfterTaskId={
+                target?.status === status && !isTargetUnchanged ? target.afterTaskId : undefined
+              }
             />
-          )}
-        </View>
-      </GestureDetector>
-    </View>
+          ))}
+        </ScrollView>
+        {dragState && (
+          <DragOverlay
+            task={dragState.task}
+            pointerOffset={dragState.pointerOffset}
+            pointer={pointer}
+            width={columnWidth}
+          />
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   board: { flex: 1, overflow: 'hidden' },
-  columnArea: { flex: 1 },
   columns: { gap: COLUMN_GAP, paddingHorizontal: sizes.pagePadding },
 });

@@ -8,13 +8,14 @@ import {
   CARD_GAP,
   COLUMN_FOOTER_HEIGHT,
   COLUMN_GAP,
-  COLUMN_HEADER_HEIGHT,
   getColumnStatus,
+  LIST_TOP,
   type Point,
+  STRIP_HEIGHT,
 } from './boardLayout';
 
-/** A drop further above the columns than this misses the status strip and cancels the drag. */
-const STRIP_HIT_HEIGHT = 96;
+/** A drop further above the status strip than this cancels the drag. */
+const STRIP_HIT_SLOP = 24;
 
 export interface DropTarget {
   status: TaskStatus;
@@ -64,21 +65,21 @@ export class BoardViewport {
   }
 
   findCard(point: Point): VisibleCard | undefined {
-    if (point.y < COLUMN_HEADER_HEIGHT) return undefined;
+    if (point.y < LIST_TOP) return undefined;
     return this.listVisibleCards(this.getStatusAt(point)).find(
       ({ y, height }) => point.y >= y && point.y <= y + height,
     );
   }
 
   findDropTarget(point: Point): DropTarget | null {
-    if (point.y < -STRIP_HIT_HEIGHT) return null;
-    if (point.y < 0) {
+    if (point.y < -STRIP_HIT_SLOP) return null;
+    if (point.y < STRIP_HEIGHT) {
       const cellWidth = (this.layout.width - 2 * sizes.pagePadding) / TASK_STATUSES.length;
       return { status: getColumnStatus((point.x - sizes.pagePadding) / cellWidth) };
     }
     const status = this.getStatusAt(point);
     const cardsAbove = this.listVisibleCards(status).filter(
-      ({ y, height }) => y + height / 2 < Math.max(point.y, COLUMN_HEADER_HEIGHT),
+      ({ y, height }) => y + height / 2 < Math.max(point.y, LIST_TOP),
     );
     return { status, afterTaskId: cardsAbove.at(-1)?.task.id ?? null };
   }
@@ -123,7 +124,7 @@ export class BoardViewport {
     const list = this.getFilledList(status);
     if (!list) return [];
     const x = sizes.pagePadding + TASK_STATUSES.indexOf(status) * this.layout.columnStride - this.pagerOffset;
-    const contentTop = COLUMN_HEADER_HEIGHT - list.getAbsoluteLastScrollOffset();
+    const contentTop = LIST_TOP - list.getAbsoluteLastScrollOffset();
     const { startIndex, endIndex } = list.computeVisibleIndices();
     return range(startIndex - 1, endIndex + 1).flatMap((index) => {
       const [task, cell] = [list.props.data?.[index], list.getLayout(index)];

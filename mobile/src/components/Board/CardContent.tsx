@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@throughline/domain/dates';
 import { formatHours } from '@throughline/domain/durations';
 import type { Task } from '@throughline/domain/entities';
 import { countDoneItems } from '@throughline/domain/tasks';
@@ -11,7 +12,7 @@ import { describeDueDate } from '../../utils/dueDates';
 import { formatCount } from '../../utils/format';
 import { Avatar, IconLabel, Inline, PendingBadge, Text } from '../Common';
 
-function listDetails(task: Task, currentDate: string): ComponentProps<typeof IconLabel>[] {
+function listDetails(task: Task, currentDate: CalendarDate): ComponentProps<typeof IconLabel>[] {
   const { checklist, estimate_hours: estimateHours, comment_count: commentCount } = task;
   const dueDate = describeDueDate(task, currentDate);
   const doneItemCount = countDoneItems(checklist);
@@ -47,8 +48,16 @@ function listDetails(task: Task, currentDate: string): ComponentProps<typeof Ico
   ]);
 }
 
-/** What a card shows, in its column and while it is dragged. `hasControl` keeps the top right corner free. */
-export function CardContent({ task, hasControl }: { task: Task; hasControl: boolean }): ReactNode {
+interface CardContentProps {
+  task: Task;
+  /** Keeps the top right corner free. */
+  hasControl: boolean;
+  /** On `surfaceElevated`, where `error` text has too little contrast. */
+  isElevated?: boolean;
+}
+
+/** What a card shows, in its column and while it is dragged. */
+export function CardContent({ task, hasControl, isElevated }: CardContentProps): ReactNode {
   const assignee = useEntity('member', task.assignee_id);
   const details = listDetails(task, useCurrentDate());
   return (
@@ -56,13 +65,17 @@ export function CardContent({ task, hasControl }: { task: Task; hasControl: bool
       <Text numberOfLines={4} style={hasControl && styles.titleBesideControl}>
         {task.title}
       </Text>
-      <Inline align="flex-end" style={(details.length > 0 || assignee) && styles.detailsRow}>
-        <Inline wrap grow style={styles.details}>
+      <Inline align="flex-end" style={details.length === 0 && !assignee && styles.emptyRow}>
+        <View style={styles.details}>
           {details.map((detail) => (
-            <IconLabel key={detail.icon} {...detail} />
+            <IconLabel
+              key={detail.icon}
+              {...detail}
+              color={isElevated && detail.color === 'error' ? 'text' : detail.color}
+            />
           ))}
           <PendingBadge id={task.id} />
-        </Inline>
+        </View>
         {assignee && (
           <View accessible role="img" aria-label={`Assigned to ${assignee.display_name}`}>
             <Avatar name={assignee.display_name} />
@@ -75,8 +88,16 @@ export function CardContent({ task, hasControl }: { task: Task; hasControl: bool
 
 const styles = StyleSheet.create({
   // A touch must start on the card itself: recycling can unmount a detail in the middle of a drag.
-  content: { paddingLeft: 16, paddingRight: 12, paddingVertical: 12, pointerEvents: 'none' },
+  content: { gap: 8, paddingLeft: 16, paddingRight: 12, paddingVertical: 12, pointerEvents: 'none' },
   titleBesideControl: { paddingRight: 28 },
-  detailsRow: { marginTop: 8 },
-  details: { alignSelf: 'center', columnGap: 12, rowGap: 4 },
+  emptyRow: { marginVertical: -4 },
+  details: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignSelf: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
 });

@@ -38,6 +38,7 @@ export class DragController {
   private readonly viewport: BoardViewport;
   private handlers: DragHandlers | null = null;
   private session: DragSession | null = null;
+  private isPointerHeld = false;
 
   constructor(viewport: BoardViewport) {
     this.viewport = viewport;
@@ -47,7 +48,11 @@ export class DragController {
     this.handlers = handlers;
   }
 
+  /** True from a long press until one frame after its release, which is therefore never taken for a press. */
+  readonly isGestureActive = (): boolean => this.isPointerHeld;
+
   readonly startDrag = (point: Point): void => {
+    this.isPointerHeld = true;
     const card = this.viewport.findCard(point);
     if (!card || !this.handlers) return;
     if (!this.handlers.canDragTask(card.task))
@@ -73,6 +78,9 @@ export class DragController {
 
   /** `isReleased` is false where the system cancelled the gesture. */
   readonly endDrag = async (isReleased: boolean): Promise<void> => {
+    requestAnimationFrame(() => {
+      this.isPointerHeld = false;
+    });
     const { session, handlers } = this;
     if (!session || !handlers) return;
     this.session = null;
@@ -82,8 +90,7 @@ export class DragController {
       impactAsync(ImpactFeedbackStyle.Light).catch(noop);
       await runAction(() => handlers.onDrop(session.state.task, target));
     }
-    // The card stays dragged for one more frame, so that it does not take the release for a press.
-    requestAnimationFrame(() => handlers.onStateChange(this.session?.state ?? null));
+    if (!this.session) handlers.onStateChange(null);
   };
 
   private scheduleFrame(session: DragSession, previousTime?: number): void {

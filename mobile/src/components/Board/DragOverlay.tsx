@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { colors, radii, shadows } from '../../theme';
-import type { Point } from './boardLayout';
+import { type Point, STRIP_HEIGHT } from './boardLayout';
 import { CardContent } from './CardContent';
 import type { DragState } from './DragController';
 
 /** The card stops below the status strip, so that the cell under the pointer stays visible. */
-const MIN_TOP = -4;
+const MIN_TOP = STRIP_HEIGHT;
+/** Leaves the ends of the drop indicator uncovered. */
+const CARD_SCALE = 0.9;
 
 interface DragOverlayProps extends Pick<DragState, 'task' | 'pointerOffset'> {
   pointer: SharedValue<Point>;
@@ -24,12 +26,13 @@ export function DragOverlay({ task, pointerOffset, pointer, width }: DragOverlay
         { translateX: x - pointerOffset.x },
         { translateY: Math.max(y - pointerOffset.y, MIN_TOP) },
         { rotate: '-2deg' },
+        { scale: CARD_SCALE },
       ],
     };
   });
   return (
     <Animated.View aria-hidden testID="dragged-card" style={[styles.card, { width }, positionStyle]}>
-      <CardContent task={task} hasControl />
+      <CardContent task={task} hasControl isElevated />
     </Animated.View>
   );
 }

@@ -6,7 +6,10 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../../theme';
 import { formatCount, formatNumber } from '../../utils/format';
 import { Inline, Text, Touchable } from '../Common';
-import { COLUMN_GAP } from './boardLayout';
+import { COLUMN_GAP, STRIP_HEIGHT } from './boardLayout';
+
+/** The largest scale at which both lines fit `STRIP_HEIGHT`. */
+const MAX_STRIP_FONT_SCALE = 1.3;
 
 interface StatusStripProps {
   columns: TaskColumns;
@@ -26,7 +29,7 @@ export function StatusStrip({
   onPress,
 }: StatusStripProps): ReactNode {
   return (
-    <Inline gap={visibleStatus ? 4 : COLUMN_GAP} style={styles.strip}>
+    <Inline align="stretch" gap={visibleStatus ? 4 : COLUMN_GAP} style={styles.strip}>
       {TASK_STATUSES.map((status) => {
         const textColor = status === dropStatus ? 'background' : 'text';
         return (
@@ -42,10 +45,22 @@ export function StatusStrip({
               status === dropStatus && styles.targetCell,
             ]}
           >
-            <Text size={18} weight="bold" color={textColor} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <Text
+              size={18}
+              weight="bold"
+              color={textColor}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
+            >
               {formatNumber(columns[status].length)}
             </Text>
-            <Text size={12} color={textColor} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              size={12}
+              color={textColor}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_STRIP_FONT_SCALE}
+              adjustsFontSizeToFit
+            >
               {TASK_STATUS_LABELS[status]}
             </Text>
           </Touchable>
@@ -56,12 +71,11 @@ export function StatusStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: sizes.pagePadding, paddingTop: 12 },
+  strip: { height: STRIP_HEIGHT, paddingHorizontal: sizes.pagePadding, paddingTop: 12 },
   cell: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 56,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.transparent,

@@ -36,7 +36,7 @@ export const TaskCard = memo(function TaskCard({
         aria-checked={isSelected}
         role={isSelecting ? 'checkbox' : 'button'}
         disabled={isDisabled}
-        onPress={() => isDragged || onPress(task)}
+        onPress={() => onPress(task)}
       >
         <View style={[isDisabled && styles.disabled, isDragged && styles.hidden]}>
           <CardContent task={task} hasControl={isEditable} />
@@ -58,7 +58,7 @@ export const TaskCard = memo(function TaskCard({
             label={`Move to: ${task.title}`}
             color="textMuted"
             size={20}
-            onPress={() => isDragged || onOpenMenu(task.id)}
+            onPress={() => onOpenMenu(task.id)}
           />
         </View>
       )}

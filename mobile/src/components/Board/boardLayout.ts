@@ -2,8 +2,10 @@ import { TASK_STATUSES, type TaskStatus } from '@throughline/domain/entities';
 import { clamp } from 'es-toolkit';
 import { sizes } from '../../theme';
 
-export const COLUMN_GAP = 12;
+export const COLUMN_GAP = sizes.pagePadding;
+export const STRIP_HEIGHT = 68;
 export const COLUMN_HEADER_HEIGHT = sizes.touchTarget;
+export const LIST_TOP = STRIP_HEIGHT + COLUMN_HEADER_HEIGHT;
 export const COLUMN_FOOTER_HEIGHT = 88;
 export const CARD_GAP = 8;
 
@@ -12,7 +14,7 @@ const TABLET_MIN_WIDTH = 700;
 /** Leaves the edge of the next column visible. */
 const PHONE_COLUMN_FRACTION = 0.78;
 
-/** Relative to the top left corner of the visible column area. The status strip has a negative `y`. */
+/** Relative to the top left corner of the Board, which starts with the status strip. */
 export interface Point {
   x: number;
   y: number;

@@ -10,12 +10,13 @@ interface BoardTasks {
   /** Unfiltered. */
   tasks: readonly Task[];
   columns: TaskColumns;
-  queryStatus: QueryStatus;
+  /** Null once every task is stored, which for a new initiative needs no load. */
+  queryStatus: QueryStatus | null;
   canEditTask(task: Task): boolean;
 }
 
 export function useBoardTasks(
-  { id, owner_id: initiativeOwnerId }: Initiative,
+  { id, owner_id: initiativeOwnerId, task_count: taskCount }: Initiative,
   filters: BoardFilters,
 ): BoardTasks {
   const { records: tasks, isLoading, errorMessage } = useScope('task', { initiative_id: id });
@@ -25,7 +26,7 @@ export function useBoardTasks(
   return {
     tasks,
     columns: groupTasksByStatus(filterTasks(tasks, filters, customFields, currentDate)),
-    queryStatus: { isLoading, errorMessage },
+    queryStatus: (isLoading || errorMessage) && tasks.length < taskCount ? { isLoading, errorMessage } : null,
     canEditTask: (record) => canWrite('task', { actor, action: 'update', record, initiativeOwnerId }),
   };
 }

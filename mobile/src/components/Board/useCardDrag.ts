@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -14,6 +14,7 @@ interface CardDrag {
   /** Updated on the UI thread. */
   pointer: SharedValue<Point>;
   dragState: DragState | null;
+  isGestureActive(): boolean;
 }
 
 // A worklet cannot capture a class instance, so the controller's bound methods are captured one by one.
@@ -37,7 +38,7 @@ function createDragGesture(
       pointer.set({ x, y });
       scheduleOnRN(updateDrag, { x, y });
     })
-    .onEnd((_event, isReleased) => {
+    .onFinalize((_event, isReleased) => {
       'worklet';
       scheduleOnRN(endDrag, isReleased);
     });
@@ -61,5 +62,15 @@ export function useCardDrag(
     });
   }, [controller, canDragTask, onDrop, setDragActive]);
   useEffect(() => () => void controller.endDrag(false), [controller]);
-  return { gesture: createDragGesture(controller, pointer, isEnabled), pointer, dragState };
+  // A new gesture object would reconfigure the native handler on each render during a drag.
+  const gesture = useMemo(
+    () => createDragGesture(controller, pointer, isEnabled),
+    [controller, pointer, isEnabled],
+  );
+  return {
+    gesture,
+    pointer,
+    dragState,
+    isGestureActive: controller.isGestureActive,
+  };
 }

@@ -33,9 +33,9 @@ export function TaskTrace({ task }: { task: Task }): ReactNode {
   const initiative = useEntity('initiative', initiativeId);
   const milestone = useEntity('milestone', task.milestone_id);
   return (
-    <View>
+    <View style={styles.trace}>
       <DecisionLinks initiativeId={initiativeId} />
-      <Inline gap={4}>
+      <Inline gap={4} style={styles.initiativeLinks}>
         {initiative && (
           <TraceLink
             icon="subdirectory-arrow-right"
@@ -58,6 +58,8 @@ export function TaskTrace({ task }: { task: Task }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  trace: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  initiativeLinks: { flexShrink: 1 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type Initiative, TASK_STATUSES, type TaskStatus } from '@throughline/domain/entities';
+import { type Initiative, type Task, TASK_STATUSES, type TaskStatus } from '@throughline/domain/entities';
 import { compareTaskPositions } from '@throughline/domain/tasks';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -45,7 +45,12 @@ function InitiativeBoard({
   usePreventRemove(isSelecting, endSelection);
   const selectedTasks =
     selectedIds && tasks.filter(({ id }) => selectedIds.includes(id)).sort(compareTaskPositions);
-  const isIncomplete = queryStatus.errorMessage !== undefined && tasks.length < initiative.task_count;
+  const isFiltered = filters.query !== '' || hasFieldFilter(filters);
+
+  function pressTask({ id }: Task): void {
+    if (isSelecting) toggleTasks([id]);
+    else navigation.navigate('TaskDetail', { taskId: id });
+  }
 
   const header = selectedTasks ? (
     <SelectionHeader taskCount={selectedTasks.length} onClose={endSelection} />
@@ -76,7 +81,7 @@ function InitiativeBoard({
   );
   return (
     <Screen header={header} footer={footer} avoidsKeyboard>
-      {(isSearchOpen || areFiltersOpen || isIncomplete || queryStatus.isLoading) && (
+      {(isSearchOpen || areFiltersOpen || queryStatus) && (
         <Stack gap={4} style={styles.toolbar}>
           {isSearchOpen && (
             <SearchInput
@@ -95,30 +100,22 @@ function InitiativeBoard({
               onChange={updateFilters}
             />
           )}
-          {(isIncomplete || queryStatus.isLoading) && (
-            <QueryFallback status={queryStatus} isCompact={isIncomplete}>
+          {queryStatus && (
+            <QueryFallback status={queryStatus} isCompact={!queryStatus.isLoading}>
               {null}
             </QueryFallback>
           )}
         </Stack>
       )}
-      {!queryStatus.isLoading && (
+      {!queryStatus?.isLoading && (
         <Board
           columns={columns}
           initialStatus={TASK_STATUSES.find((status) => status === params.status)}
           quickAddStatus={quickAddStatus}
-          emptyText={
-            isIncomplete
-              ? 'Not loaded'
-              : filters.query || hasFieldFilter(filters)
-                ? 'No cards match'
-                : 'No cards yet'
-          }
+          emptyText={queryStatus ? 'Not loaded' : isFiltered ? 'No cards match' : 'No cards yet'}
           selectedIds={selectedIds}
           canEditTask={canEditTask}
-          onPressTask={({ id }) =>
-            isSelecting ? toggleTasks([id]) : navigation.navigate('TaskDetail', { taskId: id })
-          }
+          onPressTask={pressTask}
           onOpenMenu={setMenuTaskId}
           onToggleTasks={toggleTasks}
           onAddTask={canCreateTasks ? setQuickAddStatus : undefined}
