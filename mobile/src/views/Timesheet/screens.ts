@@ -1,4 +1,5 @@
 import type { ScreenDefinition } from '../../navigation/routes';
+import { TimesheetScreen } from './TimesheetScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,6 @@ declare module '../../navigation/routes' {
   }
 }
 
-export const timesheetScreens: ScreenDefinition[] = [];
+export const timesheetScreens: ScreenDefinition[] = [
+  { name: 'Timesheet', path: 'timesheet', component: TimesheetScreen },
+];

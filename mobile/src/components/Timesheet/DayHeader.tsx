@@ -1,0 +1,28 @@
+import type { CalendarDate } from '@throughline/domain/dates';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCurrentDate } from '../../hooks/useSession';
+import { colors, radii } from '../../theme';
+import { formatDate, formatNumber } from '../../utils/format';
+import { ColumnText, DayColumns, useHasNarrowColumns } from './DayColumns';
+
+export function DayHeader({ weekStart }: { weekStart: CalendarDate }): ReactNode {
+  const currentDate = useCurrentDate();
+  const hasNarrowColumns = useHasNarrowColumns();
+  function renderDay(date: CalendarDate): ReactNode {
+    const isToday = date === currentDate;
+    return (
+      <View testID="day-heading" style={[styles.day, isToday && { backgroundColor: colors.surface }]}>
+        <ColumnText color={isToday ? 'success' : 'text'} weight={isToday ? 'semibold' : 'regular'}>
+          {formatDate(date, 'weekday')}
+        </ColumnText>
+        <ColumnText size={12} color={isToday ? 'success' : 'secondary'}>
+          {hasNarrowColumns ? formatNumber(Number(date.slice(8))) : formatDate(date, 'day')}
+        </ColumnText>
+      </View>
+    );
+  }
+  return <DayColumns weekStart={weekStart} renderDay={renderDay} />;
+}
+
+const styles = StyleSheet.create({ day: { paddingVertical: 4, borderRadius: radii.card } });
