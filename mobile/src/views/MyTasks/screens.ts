@@ -1,11 +1,13 @@
-import type { TaskStatus } from '@throughline/domain/entities';
+import type { TaskListFilter } from '../../components/MyTasks/useTaskList';
 import type { ScreenDefinition } from '../../navigation/routes';
+import { TaskListScreen } from './TaskListScreen';
 
 declare module '../../navigation/routes' {
   interface RouteParams {
-    TaskList:
-      { initiativeId?: string; assigneeId?: string; status?: TaskStatus; due?: 'overdue' } | undefined;
+    TaskList: TaskListFilter | undefined;
   }
 }
 
-export const myTasksScreens: ScreenDefinition[] = [];
+export const myTasksScreens: ScreenDefinition[] = [
+  { name: 'TaskList', path: 'task-list', component: TaskListScreen },
+];
