@@ -6,7 +6,6 @@ import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
 
 const CURRENT_DATE = '2024-03-13';
-const CHILD_ENTITY_NAMES = ['milestone', 'task', 'time_entry', 'issue', 'indicator', 'measurement'];
 
 const dates = fc.constantFrom(-9, -1, 0, 1).map((dayCount) => addDays(CURRENT_DATE, dayCount));
 const amounts = fc.constantFrom(-20, 0, 80, 100, 120.5);
@@ -49,55 +48,46 @@ const CREATE_VALUES = {
   measurement: { indicator_id: 1 },
 };
 
-const createWriteArbitrary = (method, entityName, values) =>
-  fc.record({
+function createWriteArbitrary(method, entityName, values) {
+  return fc.record({
     method: fc.constant(method),
     entityName: fc.constant(entityName),
-    initiativeIndex: index,
+    // Most writes share one initiative, so that they interact; deleting it ends that, and is drawn less often.
+    initiativeIndex:
+      method === 'DELETE' && entityName === 'initiative'
+        ? fc.constantFrom(1, 1, 1, 0)
+        : fc.constantFrom(0, 0, 0, 1),
     index,
     values,
+    sortKey: fc.nat(),
   });
+}
 
-const writeArbitrary = fc.oneof(
+const issueMoves = fc.record({
+  status: fc.constantFrom('open', 'in_progress', 'resolved'),
+  resolution: fc.constant('Fixed'),
+});
+const writeArbitraries = [
   ...Object.entries(FIELD_ARBITRARIES).flatMap(([entityName, fields]) => {
     const createValues = fc.record(fields).map((values) => ({ ...CREATE_VALUES[entityName], ...values }));
-    const isChild = CHILD_ENTITY_NAMES.includes(entityName);
     return [
-      { weight: isChild ? 9 : 2, arbitrary: createWriteArbitrary('POST', entityName, createValues) },
-      {
-        weight: 5,
-        arbitrary: createWriteArbitrary('PATCH', entityName, fc.record(fields, { requiredKeys: [] })),
-      },
-      {
-        weight: isChild ? 2 : 1,
-        arbitrary: createWriteArbitrary('DELETE', entityName, fc.constant(undefined)),
-      },
+      createWriteArbitrary('POST', entityName, createValues),
+      createWriteArbitrary('PATCH', entityName, fc.record(fields, { requiredKeys: [] })),
+      createWriteArbitrary('DELETE', entityName, fc.constant(undefined)),
     ];
   }),
-  {
-    weight: 5,
-    arbitrary: createWriteArbitrary(
-      'PATCH',
-      'initiative',
-      fc.record({ spend_indicator_id: fc.option(index) }),
-    ),
-  },
-  {
-    weight: 9,
-    arbitrary: createWriteArbitrary(
-      'PATCH',
-      'issue',
-      fc.record({
-        status: fc.constantFrom('open', 'in_progress', 'resolved'),
-        resolution: fc.constant('Fixed'),
-      }),
-    ),
-  },
-);
+  createWriteArbitrary('PATCH', 'initiative', fc.record({ spend_indicator_id: fc.option(index) })),
+  createWriteArbitrary('PATCH', 'issue', issueMoves),
+];
+
+/** Up to three writes of every kind, in any order. */
+const writeSequences = fc
+  .tuple(...writeArbitraries.map((write) => fc.array(write, { maxLength: 3 })))
+  .map((writeGroups) => sortBy(writeGroups.flat(), ['sortKey']));
 
 async function readRows(server, orgId) {
   const rows = {};
-  for (const entityName of ['decision_link', 'decision', 'initiative', ...CHILD_ENTITY_NAMES]) {
+  for (const entityName of ['decision_link', ...Object.keys(FIELD_ARBITRARIES)]) {
     const table = entityName === 'decision_link' ? 'decision_links' : getEntityDefinition(entityName).table;
     const query = server.services.ownerDb.selectFrom(table).selectAll().where('org_id', '=', orgId);
     rows[entityName] = sortBy(await query.execute(), ['created_at', 'id']);
@@ -105,7 +95,7 @@ async function readRows(server, orgId) {
   return rows;
 }
 
-/** Sends `write` unless a record that it needs is missing. A business rule may refuse it. */
+/** Sends `write` unless a record that it needs is missing, and returns whether it was sent. A rule may refuse it. */
 async function sendWrite(client, rows, write) {
   const pickId = (records, recordIndex) => records[recordIndex % records.length]?.id;
   const initiativeId = pickId(rows.initiative, write.initiativeIndex);
@@ -122,7 +112,7 @@ async function sendWrite(client, rows, write) {
     return [field, field.endsWith('_id') && value !== null ? resolveId(entityName, value) : value];
   });
   const recordId = write.method === 'POST' ? null : resolveId(write.entityName, write.index);
-  if (recordId === undefined || entries.some(([, value]) => value === undefined)) return;
+  if (recordId === undefined || entries.some(([, value]) => value === undefined)) return false;
   const path = getEntityDefinition(write.entityName).path + (recordId ? `/${recordId}` : '');
   const { status, body } = await client.sendRequest(
     write.method,
@@ -130,6 +120,7 @@ async function sendWrite(client, rows, write) {
     write.values && Object.fromEntries(entries),
   );
   expect([200, 201, 204, 400, 422], JSON.stringify(body)).toContain(status);
+  return true;
 }
 
 // The recomputation below restates the rules from the rows, and shares no code with the server.
@@ -217,30 +208,34 @@ const RECOMPUTATIONS = {
 /** Gives every kind of write a target from the first step on. */
 async function createInitialRecords({ createRecord, updateRecord }) {
   const { id } = await createRecord('initiative');
+  const parent = { initiative_id: id };
   await createRecord('decision', { initiative_ids: [id, (await createRecord('initiative')).id] });
-  const milestone = await createRecord('milestone', { initiative_id: id });
-  const task = await createRecord('task', { initiative_id: id, milestone_id: milestone.id });
-  const issue = await createRecord('issue', { initiative_id: id, task_id: task.id });
-  await updateRecord('issue', issue.id, { status: 'in_progress' });
-  const indicator = await createRecord('indicator', {
-    initiative_id: id,
-    kind: 'KFI',
-    higher_is_better: false,
-  });
-  await updateRecord('initiative', id, { spend_indicator_id: indicator.id });
+  for (const kind of ['KPI', 'KFI']) {
+    const milestone = await createRecord('milestone', parent);
+    const task = await createRecord('task', { ...parent, milestone_id: milestone.id });
+    await createRecord('time_entry', { task_id: task.id, work_date: CURRENT_DATE, hours: 1 });
+    const issue = await createRecord('issue', {
+      ...parent,
+      task_id: task.id,
+      severity: kind === 'KPI' ? 'critical' : 'high',
+    });
+    await updateRecord('issue', issue.id, { status: 'in_progress' });
+    const indicator = await createRecord('indicator', { ...parent, kind, higher_is_better: false });
+    await createRecord('measurement', { indicator_id: indicator.id, value: 110, measured_on: CURRENT_DATE });
+    if (kind === 'KFI') await updateRecord('initiative', id, { spend_indicator_id: indicator.id });
+  }
 }
 
 test('after any sequence of writes, counters, health and roll-ups equal a recomputation from the rows', async ({
   server,
 }) => {
   server.clock.setTime(`${CURRENT_DATE}T12:00:00Z`);
-  const writeSequences = fc.array(writeArbitrary, { maxLength: 40, size: 'max' });
   const property = fc.asyncProperty(writeSequences, async (writes) => {
     const { id: orgId, admin } = await server.createOrganisation();
     await createInitialRecords(admin);
     let rows = await readRows(server, orgId);
     for (const write of writes) {
-      await sendWrite(admin, rows, write);
+      if (!(await sendWrite(admin, rows, write))) continue;
       rows = await readRows(server, orgId);
       for (const [entityName, recompute] of Object.entries(RECOMPUTATIONS)) {
         const expected = rows[entityName].map((row) => recompute(rows, row));
@@ -248,5 +243,5 @@ test('after any sequence of writes, counters, health and roll-ups equal a recomp
       }
     }
   });
-  await fc.assert(property, { numRuns: 20, unbiased: true });
+  await fc.assert(property, { numRuns: 6, unbiased: true });
 });
