@@ -18,7 +18,7 @@ test("a viewer's open decision follows the work that carries it out", async ({ o
   await getButton(leaderPage, 'Save').click();
   await expect(getVisibleText(leaderPage, 'This is required')).toBeVisible();
   await fillTextField(leaderPage, 'Title', 'Cut operating cost');
-  await leaderPage.getByRole('radio', { name: 'Approved' }).click();
+  await selectOption(leaderPage, 'Status', 'Approved');
   await selectOption(leaderPage, 'Sponsor', 'Test viewer');
   await fillDateField(leaderPage, 'Review date', '2099-03-31');
   await expectAccessible(leaderPage);
@@ -147,7 +147,7 @@ test('a decision is linked, approved and deleted offline', async ({ openApp, org
   await org.admin.createRecord('task', { initiative_id: initiative.id, status: 'done' });
   const { id } = await org.leader.createRecord('decision');
   const page = await openApp(org.leader, { path: `/decisions/${id}` });
-  await getButton(page, 'Link initiatives').click();
+  await getButton(page, 'Link existing initiatives').click();
   await page.getByRole('checkbox', { name: 'ERP rollout' }).click();
 
   page.network.setOnline(false);

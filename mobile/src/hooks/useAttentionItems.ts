@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '@throughline/domain/dates';
 import type { Initiative } from '@throughline/domain/entities';
 import { calculateOverspend, isMilestoneLate } from '@throughline/domain/portfolio';
+import { truncateText } from '@throughline/domain/text';
 import { keyBy, sortBy } from 'es-toolkit';
 import { ENTITY_ICONS, TASK_STATUS_APPEARANCES } from '../theme/appearances';
 import { formatCompactNumber, formatCount } from '../utils/format';
@@ -10,6 +11,10 @@ import { useTable } from './useEntities';
 import { type HealthReasonItem, useHealthReasons } from './useHealthReasons';
 import { type QueryStatus, useScope } from './useQueries';
 import { useCurrentDate, useOrganisation } from './useSession';
+
+// Longer text would push the problem or the member's name out of a row on a narrow phone.
+const MAX_TITLE_LENGTH = 50;
+const MAX_INITIATIVE_NAME_LENGTH = 36;
 
 interface AttentionItem extends Pick<HealthReasonItem, 'key' | 'text' | 'icon' | 'color' | 'openCause'> {
   /** The initiative and the responsible member. */
@@ -31,10 +36,14 @@ export function useAttentionItems(linkedInitiatives: readonly Initiative[]): {
   const tasks = useScope('task', { initiative_id: initiativeIds, status: 'blocked' });
   const milestones = useScope('milestone', { initiative_id: initiativeIds, done: false });
 
-  function describeSource(initiativeId: string, memberId?: string | null): string {
-    const initiative = initiativesById[initiativeId];
-    const member = memberId === null ? undefined : membersById[memberId ?? initiative?.owner_id ?? ''];
-    return joinDetails([initiative?.name, member?.display_name ?? 'Unassigned']);
+  function describeSource(
+    initiativeId: string,
+    memberId: string | null | undefined = initiativesById[initiativeId]?.owner_id,
+  ): string {
+    return joinDetails([
+      truncateText(initiativesById[initiativeId]?.name ?? '', MAX_INITIATIVE_NAME_LENGTH),
+      memberId ? membersById[memberId]?.display_name : 'Unassigned',
+    ]);
   }
 
   const reasonItems = useHealthReasons(initiatives).map((reason): AttentionItem => ({
@@ -44,7 +53,7 @@ export function useAttentionItems(linkedInitiatives: readonly Initiative[]): {
   const taskItems = tasks.records.map((task): AttentionItem => ({
     ...TASK_STATUS_APPEARANCES.blocked,
     key: task.id,
-    text: `${task.title} is blocked`,
+    text: `${truncateText(task.title, MAX_TITLE_LENGTH)} is blocked`,
     subtitle: describeSource(task.initiative_id, task.assignee_id),
     openCause: () => navigation.navigate('TaskDetail', { taskId: task.id }),
   }));
@@ -54,7 +63,7 @@ export function useAttentionItems(linkedInitiatives: readonly Initiative[]): {
       key: id,
       icon: ENTITY_ICONS.milestone,
       color: 'warning',
-      text: `${title} is ${formatCount(countDaysBetween(due, currentDate), 'day')} late`,
+      text: `${truncateText(title, MAX_TITLE_LENGTH)} is ${formatCount(countDaysBetween(due, currentDate), 'day')} late`,
       subtitle: describeSource(initiativeId),
       openCause: () =>
         taskCount > 0

@@ -54,7 +54,8 @@ export function LinkedInitiativesSection({
             <Button
               variant="outline"
               icon="link-variant"
-              label="Link initiatives"
+              label="Link existing"
+              accessibilityLabel="Link existing initiatives"
               isCompact
               grow
               onPress={() => setIsLinkSheetOpen(true)}

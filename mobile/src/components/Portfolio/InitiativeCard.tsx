@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
 import { isStatusUpdateDue } from '@throughline/domain/initiatives';
-import { getReportedHealth } from '@throughline/domain/portfolio';
+import { getReportedHealth, isMilestoneLate } from '@throughline/domain/portfolio';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEntity } from '../../hooks/useEntities';
@@ -20,7 +20,7 @@ function NextMilestoneLabel({ initiative }: InitiativeProps): ReactNode {
   const currentDate = useCurrentDate();
   const due = initiative.next_milestone_due;
   if (!due) return <IconLabel icon={ENTITY_ICONS.milestone} label="No next milestone" />;
-  const isLate = due < currentDate && initiative.status !== 'closed';
+  const isLate = isMilestoneLate({ due, done: false }, currentDate) && initiative.status !== 'closed';
   return (
     <IconLabel
       icon={ENTITY_ICONS.milestone}

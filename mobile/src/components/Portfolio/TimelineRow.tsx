@@ -41,11 +41,11 @@ function MilestoneMarker({
 
 export function TimelineLegend(): ReactNode {
   return (
-    <Inline aria-hidden wrap gap={16} justify="center" style={styles.legend}>
+    <Inline aria-hidden wrap gap={8} justify="space-evenly" style={styles.legend}>
       <Inline>
         <View style={styles.legendBar} />
         <Text size={12} color="textMuted">
-          Tasks done
+          Progress
         </Text>
       </Inline>
       {(Object.keys(MILESTONE_STATES) as MilestoneState[]).map((state) => (
@@ -159,6 +159,6 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
   trackMarker: { position: 'absolute', top: (BAR_HEIGHT - MARKER_SIZE) / 2, marginLeft: -MARKER_SIZE / 2 },
-  legend: { paddingTop: 12, rowGap: 4 },
+  legend: { paddingTop: 12 },
   legendBar: { width: 16, height: 8, borderRadius: 2, backgroundColor: colors.primary },
 });

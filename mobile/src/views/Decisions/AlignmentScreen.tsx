@@ -82,7 +82,7 @@ export function AlignmentScreen(): ReactNode {
   return (
     <Screen header={<Header title="Where the hours went" />}>
       <ScrollContent>
-        <Segments label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+        <Segments<PeriodName> label="Period" options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
         <QueryFallback status={status}>
           {alignment && (
             <>

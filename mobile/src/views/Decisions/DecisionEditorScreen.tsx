@@ -4,7 +4,7 @@ import { DECISION_STATUS_LABELS } from '@throughline/domain/labels';
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
-import { DateField, EditorScreen, SegmentField, SelectField, TextField } from '../../components/Form';
+import { DateField, EditorScreen, SelectField, TextField } from '../../components/Form';
 import { RecordScreen } from '../../components/Layout';
 import { useDeleteDecision } from '../../hooks/useDeleteDecision';
 import { useEntity } from '../../hooks/useEntities';
@@ -67,7 +67,7 @@ function DecisionForm({ decision }: { decision?: Decision }): ReactNode {
         placeholder="What will be different once it is carried out?"
         multiline
       />
-      <SegmentField
+      <SelectField
         control={control}
         name="status"
         label="Status"

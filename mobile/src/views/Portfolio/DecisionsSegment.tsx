@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type DecisionFilters, filterDecisions } from '@throughline/domain/decisions';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Fab, QueryFallback, Stack } from '../../components/Common';
+import { Button, EmptyState, Fab, Notice, Skeleton, Stack } from '../../components/Common';
 import {
   ALIGNMENT_PERIODS,
   AlignmentCard,
@@ -21,17 +21,11 @@ const NO_FILTERS: DecisionFilters = {};
 function RecentAlignment(): ReactNode {
   const navigation = useNavigation();
   const { label, dayCount } = ALIGNMENT_PERIODS.month;
-  const { data, ...status } = useAlignment(dayCount);
+  const { data, isLoading } = useAlignment(dayCount);
+  if (isLoading) return <Skeleton cardCount={1} />;
+  if (!data) return <Notice icon="cloud-off-outline" text="The hours per decision could not be loaded." />;
   return (
-    <QueryFallback status={status} isCompact>
-      {data && (
-        <AlignmentCard
-          alignment={data}
-          periodLabel={label}
-          onPress={() => navigation.navigate('Alignment')}
-        />
-      )}
-    </QueryFallback>
+    <AlignmentCard alignment={data} periodLabel={label} onPress={() => navigation.navigate('Alignment')} />
   );
 }
 
