@@ -40,6 +40,21 @@ test("deactivation hands over open work, locks the member's open app and erases 
   expect(await org.admin.listRecords('task')).toMatchObject([{ assignee_id: org.member.id }]);
   expect(await org.admin.listRecords('initiative')).toMatchObject([{ owner_id: org.admin.id }]);
 
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Clear search').click();
+  await getButton(page, /^Test member/).click();
+  await getButton(page, 'Reassign open work').click();
+  await getButton(page, /^Reassign tasks to/).click();
+  await expect(page.getByRole('radio'), 'a picker omits deactivated members').toHaveText([
+    /Do not reassign/,
+    /Test admin/,
+  ]);
+  await getButton(page, 'Close').last().click();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('tab', { name: 'Deactivated 1' }).click();
+  await getButton(page, /^Test leader/).click();
   await getButton(page, 'Reactivate member').click();
   await expect(getButton(page, 'Deactivate member')).toBeVisible();
   await getButton(leaderPage, 'Try again').click();

@@ -4,9 +4,5 @@ import { Notice } from '../Common';
 
 /** Shown while offline, on screens whose writes bypass the queue. */
 export function ConnectionNotice(): ReactNode {
-  return (
-    !useIsOnline() && (
-      <Notice icon="cloud-off-outline" color="warning" text="You need a connection to make changes here." />
-    )
-  );
+  return !useIsOnline() && <Notice color="warning" text="You need a connection to make changes here." />;
 }

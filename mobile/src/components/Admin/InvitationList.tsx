@@ -12,7 +12,7 @@ import { useSession } from '../../hooks/useSession';
 import { formatDate } from '../../utils/format';
 import { compareText } from '../../utils/options';
 import { showToast } from '../../utils/toast';
-import { ActionSheet, Badge, Button, EmptyState, GroupItem, Icon, Row } from '../Common';
+import { ActionSheet, Button, EmptyState, GroupItem, Icon, Row, Text } from '../Common';
 import { List } from '../Layout';
 import { useAdminWrites } from './useAdminWrites';
 
@@ -82,8 +82,16 @@ export function InvitationList({ scope, query }: { scope: Scope<Invitation>; que
         iconColor={isExpired ? 'warning' : 'secondary'}
         title={invitation.email}
         titleSize={14}
-        subtitle={compact(details).join(' · ')}
-        badge={isExpired && <Badge label="Expired" color="warning" />}
+        subtitle={
+          <>
+            {isExpired && (
+              <Text size={12} color="warning">
+                {'Expired · '}
+              </Text>
+            )}
+            {compact(details).join(' · ')}
+          </>
+        }
         trailing={<Icon name="dots-vertical" />}
         onPress={() => setSelectedInvitation(invitation)}
       />

@@ -28,7 +28,7 @@ export function OpenWorkSection({ memberId, openWork, onReassign }: OpenWorkSect
                 <Row
                   icon={ENTITY_ICONS.task}
                   title={formatCount(tasks.length, 'open task')}
-                  onPress={() => navigation.navigate('TaskList', { assigneeId: memberId })}
+                  onPress={() => navigation.navigate('TaskList', { assigneeId: memberId, status: 'open' })}
                 />
               )}
               {issues.length > 0 && (

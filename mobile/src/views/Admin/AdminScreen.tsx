@@ -62,7 +62,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactNode {
             />
           </RowGroup>
           <Text size={12} color="textMuted" align="center">
-            You need a connection to make changes here.
+            Changes in Admin are saved online only.
           </Text>
         </QueryFallback>
       </ScrollContent>

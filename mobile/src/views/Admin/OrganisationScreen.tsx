@@ -3,9 +3,9 @@ import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { ConnectionNotice } from '../../components/Account/ConnectionNotice';
-import { formatTimeZone, useOrganisationOptions } from '../../components/Admin/organisationOptions';
+import { useOrganisationOptions } from '../../components/Admin/organisationOptions';
 import { PlanBadge } from '../../components/Admin/PlanBadge';
-import { Inline, QueryFallback } from '../../components/Common';
+import { Inline, Notice } from '../../components/Common';
 import { EditorScreen, FieldFrame, SelectField, TextField } from '../../components/Form';
 import { useOrganisation, useSession } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -33,24 +33,23 @@ export function OrganisationScreen(): ReactNode {
     <EditorScreen title="Organisation" form={form}>
       <ConnectionNotice />
       <TextField control={control} name="name" label="Name" />
-      <QueryFallback status={options} isCompact>
-        <SelectField
-          control={control}
-          name="time_zone"
-          label="Time zone"
-          hint="Sets when a day ends for initiative health, and when reminders go out."
-          options={options.timeZones}
-          unlistedLabel={formatTimeZone(organisation.time_zone)}
-        />
-        <SelectField
-          control={control}
-          name="currency"
-          label="Currency"
-          hint="Used for budgets and spend. Changing it does not convert existing amounts."
-          options={options.currencies}
-          unlistedLabel={organisation.currency}
-        />
-      </QueryFallback>
+      <SelectField
+        control={control}
+        name="time_zone"
+        label="Time zone"
+        hint="Sets when a day ends for initiative health, and when reminders go out."
+        options={options.timeZones}
+      />
+      <SelectField
+        control={control}
+        name="currency"
+        label="Currency"
+        hint="Used for budgets and spend. Changing it does not convert existing amounts."
+        options={options.currencies}
+      />
+      {options.errorMessage ? (
+        <Notice icon="cloud-off-outline" text="Other time zones and currencies could not be loaded." />
+      ) : null}
       <FieldFrame label="Plan" hint={PLAN_HINTS[organisation.plan]}>
         <Inline>
           <PlanBadge plan={organisation.plan} />
