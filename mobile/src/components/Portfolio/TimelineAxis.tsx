@@ -31,14 +31,16 @@ export function TimelineAxis({ timelineWindow }: TimelineProps): ReactNode {
     <View aria-hidden style={styles.axis} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {monthStarts.map((date) => {
         const monthIndex = Number(date.slice(5, 7)) - 1;
-        if (monthIndex % monthStep !== 0) return null;
+        const percent = getTimelinePercent(timelineWindow, date);
+        const isClipped = ((100 - percent) * width) / 100 < LABEL_WIDTH / 2;
+        if (monthIndex % monthStep !== 0 || isClipped) return null;
         return (
           <Text
             key={date}
             size={12}
             color={monthIndex === 0 ? 'text' : 'textMuted'}
             allowFontScaling={false}
-            style={[styles.label, { left: `${getTimelinePercent(timelineWindow, date)}%` }]}
+            style={[styles.label, { left: `${percent}%` }]}
           >
             {monthIndex === 0 ? date.slice(0, 4) : formatDate(date, 'month')}
           </Text>
