@@ -25,6 +25,12 @@ test.each([
     { task_count: 2, initiative_count: 1 },
     'Priya assigned you 2 tasks and an initiative',
   ],
+  [
+    'assigned',
+    'task',
+    { task_count: 2, issue_count: 3, initiative_count: 4 },
+    'Priya assigned you 2 tasks, 3 issues and 4 initiatives',
+  ],
   ['mentioned', 'post', {}, 'Priya mentioned you in a post'],
   ['mentioned', 'issue', {}, 'Priya mentioned you on an issue'],
   ['comment', 'decision', {}, 'Priya commented on your decision'],

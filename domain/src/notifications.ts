@@ -31,13 +31,13 @@ function formatQuantity(noun: string, count = 1): string {
 }
 
 function describeAssignment({ target_type: targetType, details }: NotificationContent): string {
-  const quantities = ['task', 'initiative'].flatMap((noun) => {
+  const quantities = ['task', 'issue', 'initiative'].flatMap((noun) => {
     const count = Number(details[`${noun}_count`]);
     return count > 0 ? [formatQuantity(noun, count)] : [];
   });
   const action =
     targetType === 'initiative' && !details.task_count ? 'made you the owner of' : 'assigned you';
-  return `${action} ${quantities.join(' and ') || formatQuantity(targetType)}`;
+  return `${action} ${quantities.join(', ').replace(/, (?=[^,]*$)/, ' and ') || formatQuantity(targetType)}`;
 }
 
 function describeIssueChange({ change, status, severity }: Notification['details']): string {

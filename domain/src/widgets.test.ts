@@ -23,6 +23,7 @@ test('summarizeWork counts by status and severity, and lists the three longest o
 test('a new widget follows the greatest position', () => {
   expect(getNextWidgetPosition([])).toBe(0);
   expect(getNextWidgetPosition([{ position: 7 }, { position: 2 }])).toBe(8);
+  expect(getNextWidgetPosition([{ position: 1_000_000 }])).toBe(1_000_000);
 });
 
 test('the starter set depends on the role, and has indicator widgets only where an indicator exists', () => {

@@ -18,6 +18,8 @@ import { isTaskOverdue } from './tasks';
 /** What a widget shows. */
 export type WidgetConfig = Pick<Widget, 'kind' | 'scope' | 'ref_id'>;
 
+/** The upper bound of a widget's `position`. Widgets with equal positions keep the order of their creation. */
+const MAX_POSITION = 1_000_000;
 /** The number of tasks that the overdue widget names. */
 export const LISTED_OVERDUE_TASK_COUNT = 3;
 
@@ -70,7 +72,7 @@ export function assertCanAddWidget(widgets: readonly Widget[]): void {
 }
 
 export function getNextWidgetPosition(widgets: readonly Pick<Widget, 'position'>[]): number {
-  return Math.max(-1, ...widgets.map(({ position }) => position)) + 1;
+  return Math.min(Math.max(-1, ...widgets.map(({ position }) => position)) + 1, MAX_POSITION);
 }
 
 /** Executives and admins follow the whole organisation; leaders and team members start from their own work. */

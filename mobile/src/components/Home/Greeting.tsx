@@ -1,12 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useNow } from '../../hooks/useNow';
 import { useCurrentDate, useCurrentMember } from '../../hooks/useSession';
 import { formatDate } from '../../utils/format';
 import { Stack, Text } from '../Common';
 
-const REFRESH_INTERVAL_MS = 60_000;
-
-function getGreeting(): string {
-  const hour = new Date().getHours();
+function getGreeting(hour: number): string {
   if (hour < 4 || hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
@@ -14,11 +12,7 @@ function getGreeting(): string {
 export function Greeting(): ReactNode {
   const [firstName] = useCurrentMember().display_name.split(/\s/);
   const currentDate = useCurrentDate();
-  const [greeting, setGreeting] = useState(getGreeting);
-  useEffect(() => {
-    const timer = setInterval(() => setGreeting(getGreeting()), REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const greeting = getGreeting(useNow().getHours());
   return (
     <Stack gap={0} grow>
       <Text role="heading" size={18} weight="bold" numberOfLines={2}>{`${greeting}, ${firstName}`}</Text>

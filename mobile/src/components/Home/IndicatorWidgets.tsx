@@ -5,7 +5,7 @@ import { useEntity } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import { useCurrentDate } from '../../hooks/useSession';
 import { formatShortDate } from '../../utils/format';
-import { describeAttainment, formatIndicatorValue } from '../../utils/indicatorFormat';
+import { describeAttainment, formatIndicatorTicks, formatIndicatorValue } from '../../utils/indicatorFormat';
 import { Inline, ProgressBar, Text } from '../Common';
 import { IndicatorChart } from '../Indicators/IndicatorChart';
 import { WidgetTitle } from './WidgetParts';
@@ -56,7 +56,7 @@ export function TrendWidget({ indicator }: { indicator: Indicator }): ReactNode 
     initiative?.spend_indicator_id !== indicator.id
   ) {
     const isIncrease = latest.value > previous.value;
-    const amount = formatIndicatorValue(Math.abs(latest.value - previous.value), indicator.unit);
+    const [amount] = formatIndicatorTicks([Math.abs(latest.value - previous.value)], indicator.unit);
     label = `${isIncrease ? '+' : '−'}${amount} since ${formatShortDate(previous.measured_on, currentDate)}`;
     color = isIncrease === indicator.higher_is_better ? 'success' : 'error';
   }

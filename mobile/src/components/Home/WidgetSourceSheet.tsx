@@ -1,9 +1,9 @@
 import type { WidgetKind } from '@throughline/domain/entities';
-import { INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
 import { isIndicatorKind, type WidgetConfig } from '@throughline/domain/widgets';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useEntities, useTable } from '../../hooks/useEntities';
+import { useTable } from '../../hooks/useEntities';
+import { useInitiativeOptions } from '../../hooks/useInitiativeOptions';
 import { useScope } from '../../hooks/useQueries';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { sortOptions } from '../../utils/options';
@@ -45,7 +45,7 @@ function IndicatorSheet({ kind, onSelect, onClose }: SourceSheetProps): ReactNod
 
 function ScopeSheet({ kind, onSelect, onClose }: SourceSheetProps): ReactNode {
   const [isChoosingInitiative, setIsChoosingInitiative] = useState(false);
-  const initiatives = useEntities('initiative');
+  const initiativeOptions = useInitiativeOptions();
   const sheetProps = { subtitle: WIDGET_KIND_DETAILS[kind].label, onClose };
   const subject = kind === 'open_issues' ? 'issues' : 'tasks';
 
@@ -55,16 +55,11 @@ function ScopeSheet({ kind, onSelect, onClose }: SourceSheetProps): ReactNode {
   }
 
   if (isChoosingInitiative) {
-    const options = initiatives.map(({ id, name, status }) => ({
-      value: id,
-      label: name,
-      description: INITIATIVE_STATUS_LABELS[status],
-    }));
     return (
       <SelectSheet
         {...sheetProps}
         title="Choose an initiative"
-        options={sortOptions(options)}
+        options={initiativeOptions}
         onSelect={(initiativeId) => onSelect({ scope: 'initiative', ref_id: initiativeId })}
       />
     );

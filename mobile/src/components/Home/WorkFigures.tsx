@@ -15,7 +15,7 @@ interface FiguresProps {
 
 export function TaskCounts({ summary }: FiguresProps): ReactNode {
   return (
-    <Inline gap={0}>
+    <Inline>
       {TASK_STATUSES.map((status) => {
         const count = summary.task_counts[status] ?? 0;
         return (

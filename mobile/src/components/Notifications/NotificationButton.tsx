@@ -16,7 +16,7 @@ export function NotificationButton(): ReactNode {
     >
       <Icon name="bell-outline" color="text" size={24} />
       {countLabel !== null && (
-        <View aria-hidden style={styles.badge}>
+        <View aria-hidden style={[styles.badge, countLabel.length > 2 && styles.wideBadge]}>
           <Text size={12} weight="bold" color="background" allowFontScaling={false}>
             {countLabel}
           </Text>
@@ -40,4 +40,5 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     backgroundColor: colors.primary,
   },
+  wideBadge: { top: 0, right: -6 },
 });

@@ -72,9 +72,13 @@ export function NotificationRow({ notification }: { notification: Notification }
           </Text>
         </Inline>
         <Inline>
-          <Text size={14} color="textMuted" numberOfLines={3} grow>
-            {body}
-          </Text>
+          <Stack gap={2} grow>
+            {body.split('\n', 2).map((line, index) => (
+              <Text key={index} size={14} color="textMuted" numberOfLines={2}>
+                {line}
+              </Text>
+            ))}
+          </Stack>
           <View style={[styles.dot, !notification.read && { backgroundColor: colors.primary }]} />
         </Inline>
       </Stack>

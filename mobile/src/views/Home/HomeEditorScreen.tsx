@@ -60,8 +60,7 @@ export function HomeEditorScreen({ navigation }: ScreenProps<'HomeEditor'>): Rea
         }}
         ListHeaderComponent={
           <Text size={14} color="textMuted">
-            Drag a widget by its handle to move it. KPI tiles and Open issues share a row when they are next
-            to each other.
+            Drag a widget by its handle. KPI tiles and Open issues pair up when they are neighbours.
           </Text>
         }
         ListHeaderComponentStyle={{ paddingBottom: 8 }}
