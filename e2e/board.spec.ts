@@ -7,7 +7,7 @@ import {
   selectOption,
   waitUntilCached,
 } from './support/actions';
-import { createBoard, getCard, listCardTitles } from './support/board';
+import { createBoard, getCard, insertTasks, listCardTitles } from './support/board';
 import { expect, test } from './support/fixtures';
 
 async function addCard(page, title) {
@@ -142,4 +142,15 @@ test('selected cards are assigned, rescheduled and moved together, and exported'
   const download = page.waitForEvent('download');
   await chooseMenuAction(page, 'More actions', 'Export tasks (CSV)');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Gamma');
+});
+
+test('selecting a whole column stops at 50 cards and says so', async ({ openApp, org, server }) => {
+  const board = await createBoard(org);
+  await insertTasks(server, board.initiative, 51);
+  const page = await openApp(org.leader, { path: board.path });
+  await chooseMenuAction(page, 'More actions', 'Select cards');
+  await getButton(page, 'Select all in To do').click();
+  await expect(getVisibleText(page, 'At most 50 cards at a time')).toBeVisible();
+  await chooseMenuAction(page, 'Move', 'Done');
+  await expect.poll(board.getStoredOrder).toMatchObject({ todo: ['Card 51'] });
 });

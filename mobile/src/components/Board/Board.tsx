@@ -78,7 +78,7 @@ export function Board({
           visibleStatus={isPaged ? visibleStatus : null}
           isDragging={dragState !== null}
           dropStatus={target?.afterTaskId === undefined ? target?.status : undefined}
-          onPress={(status) => viewport.scrollToColumn(status)}
+          onPress={(status) => viewport.jumpToColumn(status)}
         />
         <ScrollView
           ref={(pager) => viewport.setPager(pager)}

@@ -88,6 +88,13 @@ export class BoardViewport {
     this.pager?.scrollTo({ x: TASK_STATUSES.indexOf(status) * this.layout.columnStride, animated });
   }
 
+  /** Scrolls to a column, or to its first card where the column is already visible. */
+  jumpToColumn(status: TaskStatus): void {
+    if (!this.layout.isPaged || status === this.getVisibleStatus())
+      this.getFilledList(status)?.scrollToTop({ animated: true });
+    this.scrollToColumn(status);
+  }
+
   scrollToLastCard(status: TaskStatus): void {
     void this.getFilledList(status)?.scrollToEnd({ animated: false });
   }
