@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseAmount, readAmount } from './amounts';
+import { hasForeignUnit, parseAmount, readAmount } from './amounts';
 
 test.each([
   ['480,000', '.', 480_000],
@@ -24,6 +24,17 @@ test.each([
 
 test.each(['', '-', 'abc', '1,5,0', '1.2.3', '1e5', '1.2M'])('%j is refused', (input) => {
   expect(parseAmount(input, '.')).toEqual({ isValid: false, message: 'Enter a number' });
+});
+
+test.each([
+  ['€1.200', 'EUR', false],
+  ['1200 EUR', 'EUR', false],
+  ['$1,200', 'CAD', false],
+  ['$1,200', 'EUR', true],
+  ['USD 500', 'EUR', true],
+  ['2 MIO', 'EUR', true],
+])('%s in an organisation that uses %s has a foreign unit: %s', (input, currency, expected) => {
+  expect(hasForeignUnit(input, currency)).toBe(expected);
 });
 
 test('480,000 has a different reading under each separator', () => {

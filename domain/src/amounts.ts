@@ -24,6 +24,14 @@ export function readAmount(input: string, decimalSeparator: DecimalSeparator): n
   return Number(text.replaceAll(groupSeparator, '').replace(',', '.'));
 }
 
+/** Tests for a code or symbol that `readAmount` would drop although it changes the meaning, as in `USD 5` or `2 MIO`. */
+export function hasForeignUnit(input: string, currency: string): boolean {
+  const ownSymbol = (0).toLocaleString('en', { style: 'currency', currency });
+  return (input.match(/[A-Z]{3}|\p{Sc}/gu) ?? []).some(
+    (unit) => unit !== currency && !ownSymbol.includes(unit),
+  );
+}
+
 /** Accepts both conventions. `preferredSeparator` settles a value such as `480,000` that is valid in both. */
 export function parseAmount(input: string, preferredSeparator: DecimalSeparator): ParseResult<number> {
   const value =

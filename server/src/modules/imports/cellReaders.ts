@@ -1,4 +1,4 @@
-import { type DecimalSeparator, readAmount } from '@throughline/domain/amounts';
+import { type DecimalSeparator, hasForeignUnit, readAmount } from '@throughline/domain/amounts';
 import { parseDurationMinutes, toHours } from '@throughline/domain/durations';
 import type { DateOrder } from '@throughline/domain/imports';
 import { COUNT_LIMITS } from '@throughline/domain/limits';
@@ -62,9 +62,12 @@ export const dateReader: CellReader = {
 
 export const numberReader = {
   convention: 'decimalSeparator',
-  readCell(cell, { decimalSeparator, addError }): number | undefined {
+  readCell(cell, { decimalSeparator, currency, addError }): number | undefined {
     if (typeof cell === 'number') return cell;
     if (isPlaceholder(cell)) return undefined;
+    if (hasForeignUnit(cell, currency)) {
+      return addError('invalid_value', `${quoteCell(cell)} is not a number or an amount in ${currency}.`);
+    }
     const values = uniq(DECIMAL_SEPARATORS.map((separator) => readNumber(cell, separator)).filter(isNotNil));
     if (values.length < 2)
       return values[0] ?? addError('invalid_value', `${quoteCell(cell)} is not a number.`);

@@ -11,6 +11,7 @@ export interface Conventions {
 
 export interface CellContext extends Conventions, ProblemReporter {
   timeZone: string;
+  currency: string;
 }
 
 export interface CellReader {

@@ -21,6 +21,7 @@ interface ParseOptions<Column = MappedColumn> {
   importer: Importer;
   options: ImportOptions;
   timeZone: string;
+  currency: string;
   log: ProblemLog;
 }
 
@@ -71,7 +72,7 @@ function isTotalRow({ cells }: SheetRow): boolean {
 /** Returns the create input of a row, or undefined after reporting its errors. */
 function parseRow(
   row: SheetRow,
-  { table, columns, importer, timeZone, log }: ParseOptions<MappedColumn & Conventions>,
+  { table, columns, importer, timeZone, currency, log }: ParseOptions<MappedColumn & Conventions>,
 ): FieldValues | undefined {
   const getReporter = (path: string): ProblemReporter =>
     log.createReporter(row.rowNumber, columns.find(({ field }) => `${path}.`.startsWith(`${field}.`))?.name);
@@ -85,7 +86,7 @@ function parseRow(
     const reporter = log.createReporter(row.rowNumber, name);
     const errorCount = log.summary.error_count;
     if (isFilled(cell) && !reportGarbledText(cell, reporter)) {
-      const value = reader.readCell(cell, { ...reporter, dateOrder, decimalSeparator, timeZone });
+      const value = reader.readCell(cell, { ...reporter, dateOrder, decimalSeparator, timeZone, currency });
       if (value !== undefined) values[field] = value;
     }
     if (isRequired && !(field in values) && log.summary.error_count === errorCount)

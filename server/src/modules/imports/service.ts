@@ -42,8 +42,8 @@ export async function importFile(
   const columns = allColumns.flatMap((column) =>
     fields.filter(({ field }) => field === column.field).map((field) => ({ ...column, ...field })),
   );
-  const timeZone = context.organisation.time_zone;
-  const rows = await parseRows({ table, columns, importer, options, timeZone, log });
+  const { time_zone: timeZone, currency } = context.organisation;
+  const rows = await parseRows({ table, columns, importer, options, timeZone, currency, log });
 
   const editedIds = existingRecords.filter(({ version }) => version > 1).map(({ id }) => id);
   const originalTitles = await findOriginalTitles(context, entityName, editedIds);
