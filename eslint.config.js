@@ -1,6 +1,7 @@
 import js from '@eslint/js';
-import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
+import importSort from 'eslint-plugin-simple-import-sort';
 import tseslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
@@ -48,8 +49,11 @@ export default defineConfig(
   tseslint.configs.recommended,
   {
     languageOptions: { globals: { process: 'readonly', module: 'readonly', require: 'readonly' } },
+    plugins: { 'import-sort': importSort },
     rules: {
       eqeqeq: 'error',
+      'no-duplicate-imports': 'error',
+      'import-sort/imports': ['error', { groups: [['^node:', '^@?\\w', '^\\.']] }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

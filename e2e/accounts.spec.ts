@@ -12,7 +12,7 @@ import {
   selectOption,
   submitSignIn,
 } from './support/actions';
-import { test as baseTest, expect } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
 
 const ADMIN_EMAIL = 'hannah@example.test';
 const LEADER_EMAIL = 'priya@example.test';

@@ -4,6 +4,7 @@ import {
   getButton,
   getVisibleText,
   pickDate,
+  selectMenuAction,
   selectOption,
   waitUntilCached,
 } from './support/actions';
@@ -13,11 +14,6 @@ import { expect, test } from './support/fixtures';
 async function addCard(page, title) {
   await page.getByLabel('Card title').fill(title);
   await page.keyboard.press('Enter');
-}
-
-async function chooseMenuAction(page, menuLabel, actionLabel) {
-  await getButton(page, menuLabel).click();
-  await getButton(page.getByRole('dialog'), actionLabel).click();
 }
 
 test('acceptance check 11: a new task is refused on the limited plan', async ({ openApp, org }) => {
@@ -46,8 +42,8 @@ test('cards added and moved offline are pending, survive a restart and arrive on
     await expect(page.getByLabel('Card title')).toBeFocused();
     await expect(page.getByLabel('Card title')).toHaveValue('');
   }
-  await chooseMenuAction(page, 'Move to: First', 'Done');
-  await chooseMenuAction(page, 'Move to: Second', 'One up');
+  await selectMenuAction(page, 'Done', 'Move to: First');
+  await selectMenuAction(page, 'One up', 'Move to: Second');
   await expect.poll(() => listCardTitles(page, 'todo')).toEqual(['Second', 'Stored']);
 
   await page.reload();
@@ -64,7 +60,7 @@ test('cards added and moved offline are pending, survive a restart and arrive on
 test('a move to Blocked offers an issue that is linked to the task', async ({ openApp, org }) => {
   const board = await createBoard(org, ['Sign contract']);
   const page = await openApp(org.leader, { path: board.path });
-  await chooseMenuAction(page, 'Move to: Sign contract', 'Blocked');
+  await selectMenuAction(page, 'Blocked', 'Move to: Sign contract');
   await getButton(page.getByRole('alertdialog'), 'Raise issue').click();
   await expect(page).toHaveURL(
     `/issue-editor?initiativeId=${board.initiative.id}&taskId=${board.tasks[0].id}`,
@@ -116,7 +112,7 @@ test('selected cards are assigned, rescheduled and moved together, and exported'
   const board = await createBoard(org, ['Alpha', 'Beta', 'Gamma']);
   const page = await openApp(org.leader, { path: board.path });
   async function selectCards() {
-    await chooseMenuAction(page, 'More actions', 'Select cards');
+    await selectMenuAction(page, 'Select cards');
     for (const title of ['Gamma', 'Alpha']) await getCard(page, title).getByRole('checkbox').check();
   }
   await selectCards();
@@ -124,10 +120,10 @@ test('selected cards are assigned, rescheduled and moved together, and exported'
   await getButton(page, 'Assign').click();
   await page.getByRole('radio', { name: 'Test member' }).click();
   await selectCards();
-  await chooseMenuAction(page, 'Reschedule', 'Pick a date');
+  await selectMenuAction(page, 'Pick a date', 'Reschedule');
   await pickDate(page, '2099-03-12');
   await selectCards();
-  await chooseMenuAction(page, 'Move', 'In progress');
+  await selectMenuAction(page, 'In progress', 'Move');
 
   await expect.poll(board.getStoredOrder).toMatchObject({ todo: ['Beta'], in_progress: ['Alpha', 'Gamma'] });
   await getButton(page, 'Undo').click();
@@ -140,7 +136,7 @@ test('selected cards are assigned, rescheduled and moved together, and exported'
   ]);
 
   const download = page.waitForEvent('download');
-  await chooseMenuAction(page, 'More actions', 'Export tasks (CSV)');
+  await selectMenuAction(page, 'Export tasks (CSV)');
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Gamma');
 });
 
@@ -148,9 +144,9 @@ test('selecting a whole column stops at 50 cards and says so', async ({ openApp,
   const board = await createBoard(org);
   await insertTasks(server, board.initiative, 51);
   const page = await openApp(org.leader, { path: board.path });
-  await chooseMenuAction(page, 'More actions', 'Select cards');
+  await selectMenuAction(page, 'Select cards');
   await getButton(page, 'Select all in To do').click();
   await expect(getVisibleText(page, 'At most 50 cards at a time')).toBeVisible();
-  await chooseMenuAction(page, 'Move', 'Done');
+  await selectMenuAction(page, 'Done', 'Move');
   await expect.poll(board.getStoredOrder).toMatchObject({ todo: ['Card 51'] });
 });

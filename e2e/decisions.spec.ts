@@ -1,15 +1,17 @@
-import { expectAccessible, fillDateField, getButton, getVisibleText, selectOption } from './support/actions';
+import {
+  expectAccessible,
+  fillDateField,
+  getButton,
+  getVisibleText,
+  selectMenuAction,
+  selectOption,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const REALTIME_TIMEOUT = { timeout: 5000 };
 
 function fillTextField(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
-
-async function selectMenuAction(page, label) {
-  await getButton(page, 'More actions').click();
-  await getButton(page.getByRole('dialog'), label).click();
 }
 
 test("a viewer's open decision follows the work that carries it out", async ({ openApp, org }) => {

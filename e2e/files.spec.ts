@@ -2,7 +2,13 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { createRowsXml, createXlsx } from '@throughline/server/test/spreadsheets';
 import { extractText } from 'unpdf';
-import { expectAccessible, getButton, getVisibleText, selectOption } from './support/actions';
+import {
+  expectAccessible,
+  getButton,
+  getVisibleText,
+  selectMenuAction,
+  selectOption,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function selectFile(page: Page, name: string, buffer: Buffer, buttonLabel = 'Choose a file') {
@@ -11,11 +17,6 @@ async function selectFile(page: Page, name: string, buffer: Buffer, buttonLabel 
     getButton(page, buttonLabel).click(),
   ]);
   await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
-}
-
-async function selectMenuAction(page: Page, label: string) {
-  await getButton(page, 'More actions').click();
-  await page.getByRole('dialog').getByRole('button', { name: label }).click();
 }
 
 async function downloadFile(page: Page, actionLabel: string) {

@@ -1,4 +1,10 @@
-import { expectAccessible, fillDateField, getButton, getVisibleText } from './support/actions';
+import {
+  expectAccessible,
+  fillDateField,
+  getButton,
+  getVisibleText,
+  selectMenuAction,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function createInitiative({ leader }, values = {}) {
@@ -9,11 +15,6 @@ async function createInitiative({ leader }, values = {}) {
     createChild: (entityName, input = {}) => leader.createRecord(entityName, { initiative_id: id, ...input }),
     getInitiative: () => leader.getRecord('initiative', id),
   };
-}
-
-async function selectMenuAction(page, label, menuLabel = 'More actions') {
-  await getButton(page, menuLabel).click();
-  await getButton(page.getByRole('dialog'), label).click();
 }
 
 test('acceptance check 7: a missed KPI shows 80% and turns health amber', async ({ openApp, org }) => {

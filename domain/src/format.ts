@@ -1,6 +1,6 @@
+import { compact, memoize } from 'es-toolkit';
 import type { DecimalSeparator } from './amounts';
 import { type CalendarDate, countDaysBetween, toLocalCalendarDate } from './dates';
-import { memoize } from 'es-toolkit';
 
 // Every formatter follows the device locale. Constructing one is slow, so they are cached.
 
@@ -102,4 +102,9 @@ export function formatHourTotal(hours: number): string {
 
 export function getDecimalSeparator(): DecimalSeparator {
   return formatNumber(1.5).includes(',') ? ',' : '.';
+}
+
+/** Joins the parts of a details line, skipping the empty ones. */
+export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
+  return compact(parts).join(' · ');
 }

@@ -1,6 +1,6 @@
 import type { Indicator, Initiative } from './entities';
-import { calculateBudgetShare } from './indicators';
 import { formatCompactNumber, formatMoney, formatNumber } from './format';
+import { calculateBudgetShare } from './indicators';
 
 export const DIRECTION_LABELS = { higher: 'Higher is better', lower: 'Lower is better' };
 

@@ -34,6 +34,11 @@ export async function selectOption(page: Page, label: string, optionLabel: strin
   await page.getByRole('dialog').last().getByRole('radio', { name: optionLabel }).click();
 }
 
+export async function selectMenuAction(page: Page, label: string, menuLabel = 'More actions') {
+  await getButton(page, menuLabel).click();
+  await page.getByRole('dialog').getByRole('button').getByText(label, { exact: true }).click();
+}
+
 export async function submitSignIn(page: Page, account: { email: string; password: string }) {
   await page.getByLabel('Work e-mail').fill(account.email);
   await page.getByLabel('Password', { exact: true }).fill(account.password);

@@ -1,8 +1,8 @@
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
+import { startNetworkProxy } from '@throughline/server/test/networkProxy';
 import { startTestServer, type TestOrganisation, type TestServer } from '@throughline/server/test/testServer';
 import { seedSampleData } from '../../dev/server/sampleData/seed';
 import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '../../dev/server/testLogins';
-import { startNetworkProxy } from '@throughline/server/test/networkProxy';
 
 /** Chromium logs every failed or refused request as a console error. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource|^WebSocket connection to/;

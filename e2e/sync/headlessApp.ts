@@ -5,9 +5,9 @@ import { createHttpClient } from '@throughline/mobile/src/api/http';
 import { createSubscriptionService } from '@throughline/mobile/src/api/subscriptionService';
 import { selectTables } from '@throughline/mobile/src/store/selectors';
 import { SyncEngine } from '@throughline/mobile/src/sync/SyncEngine';
+import { startNetworkProxy } from '@throughline/server/test/networkProxy';
 import axios, { AxiosError } from 'axios';
 import { io } from 'socket.io-client';
-import { startNetworkProxy } from '@throughline/server/test/networkProxy';
 
 // Every concurrent request of a session listens to its abort signal.
 setMaxListeners(100);

@@ -10,3 +10,21 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// jest-expo has no mock of expo-notifications' Android channel modules.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {},
+});
+
+for (const moduleName of [
+  'RNCDatePicker',
+  'RNCTimePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+]) {
+  require('react-native').NativeModules[moduleName] = { open: jest.fn(), dismiss: jest.fn() };
+}
+
+// The tests cover a release build.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));

@@ -31,7 +31,7 @@ export async function seedTimeEntries(
     });
 
   for (const task of tasks.filter((task) => task.status === 'done' && getDueDay(task) < firstMonday))
-    await logTime(task, getDueDay(task), 7.5);
+    await logTime(task, getDueDay(task), 8);
   for (let monday = firstMonday; monday <= currentMonday && tasks.length > 0; monday += 7) {
     const weekTasks = sortBy(tasks, [(task) => Math.abs(getDueDay(task) - Math.min(monday + 4, 0))]).slice(
       0,

@@ -11,7 +11,7 @@ import { TASK_DETAILS } from './feed';
 import type { SampleInitiative } from './portfolio';
 import type { SampleWriter } from './SampleWriter';
 
-const ESTIMATE_HOURS = [16, 24, 12, 8, 32, 20];
+const ESTIMATE_HOURS = [40, 32, 36, 24, 48, 28];
 
 export interface InitiativeLinks {
   orgUnitId: string | undefined;

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '@throughline/domain/dates';
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCompactNumber, formatCount, joinDetails } from '@throughline/domain/format';
 import { calculateOverspend, isMilestoneLate } from '@throughline/domain/portfolio';
 import { truncateText } from '@throughline/domain/text';
 import { keyBy, sortBy } from 'es-toolkit';
 import { ENTITY_ICONS, TASK_STATUS_APPEARANCES } from '../theme/appearances';
-import { formatCompactNumber, formatCount } from '../utils/format';
-import { joinDetails } from '../utils/portfolioText';
 import { useTable } from './useEntities';
 import { type HealthReasonItem, useHealthReasons } from './useHealthReasons';
 import { type QueryStatus, useScope } from './useQueries';

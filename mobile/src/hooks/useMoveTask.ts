@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Task, TaskPlacement, TaskStatus } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import { truncateText } from '@throughline/domain/text';
-import { formatCount } from '../utils/format';
 import { showToast } from '../utils/toast';
 import { useConfirm } from './useConfirm';
 import { useWrites } from './useSession';

@@ -1,8 +1,8 @@
 import type { FieldValues } from '@throughline/domain/entities';
+import { getDecimalSeparator } from '@throughline/domain/format';
 import { isNotNil, pickBy } from 'es-toolkit';
 import { TRANSFER_TIMEOUT_MS } from '../config';
 import { toQueryParams } from '../sync/queries';
-import { getDecimalSeparator } from '../utils/format';
 import { hideToast, showToast } from '../utils/toast';
 import { useAdapters, useSession } from './useSession';
 

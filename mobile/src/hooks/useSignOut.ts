@@ -1,5 +1,5 @@
+import { formatCount } from '@throughline/domain/format';
 import { selectPendingWriteCount } from '../store/selectors';
-import { formatCount } from '../utils/format';
 import { useConfirm } from './useConfirm';
 import { useSyncEngine } from './useSession';
 

@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useState } from 'react';
 import { ConfirmProvider } from '../components/Layout/ConfirmProvider';
 import { ToastHost } from '../components/Layout/ToastHost';
 import { useAppSelector } from '../hooks/useSession';
@@ -28,12 +28,15 @@ function selectAccess({ session }: RootState): keyof typeof SCREENS_BY_ACCESS {
 export function RootNavigator(): ReactNode {
   const access = useAppSelector(selectAccess);
   const screens = SCREENS_BY_ACCESS[access];
+  // The link that launched the app waits for a sign-in, and must not open again after a sign-out.
+  const [isLaunchLinkUsed, setIsLaunchLinkUsed] = useState(false);
   // The key ends every open screen, sheet, dialog and toast together with the access that they needed.
   return (
     <NavigationContainer
       key={access}
       theme={navigationTheme}
-      linking={createLinking(screens)}
+      linking={{ ...createLinking(screens), ...(isLaunchLinkUsed && { getInitialURL: () => null }) }}
+      onReady={() => access === 'member' && setIsLaunchLinkUsed(true)}
       documentTitle={{ enabled: false }}
     >
       <ConfirmProvider>

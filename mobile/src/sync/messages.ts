@@ -1,9 +1,9 @@
 import type { ErrorBody } from '@throughline/domain/errors';
+import { formatCount } from '@throughline/domain/format';
 import { ENTITY_LABELS, getFieldLabel } from '@throughline/domain/labels';
 import { truncateText } from '@throughline/domain/text';
 import { uniq } from 'es-toolkit';
 import { describeErrorBody } from '../utils/errorMessages';
-import { formatCount } from '../utils/format';
 import type { Command } from './commands';
 
 const MAX_TITLE_LENGTH = 40;

@@ -1,9 +1,9 @@
 import { addDays, type CalendarDate, countDaysBetween, getWeekStart } from '@throughline/domain/dates';
 import type { Task } from '@throughline/domain/entities';
+import { formatCount, formatRelativeDate } from '@throughline/domain/format';
 import { isTaskOverdue } from '@throughline/domain/tasks';
 import type { ColorName } from '../theme';
 import type { IconName } from '../theme/appearances';
-import { formatCount, formatRelativeDate } from './format';
 
 /** "2 days late", "Today", "15 Jan" or "No due date", with the colour of its urgency. */
 export function describeDueDate(

@@ -1,10 +1,10 @@
 import { formatHours, toHours } from '@throughline/domain/durations';
 import type { EntityName } from '@throughline/domain/entities';
 import { DomainError, type ErrorBody, type ErrorCode } from '@throughline/domain/errors';
+import { formatCount, formatDate, formatNumber } from '@throughline/domain/format';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import type { CountLimitName } from '@throughline/domain/limits';
 import { ConnectionError } from '../api/http';
-import { formatCount, formatDate, formatNumber } from './format';
 
 /** The device could not store a write. */
 export class StorageError extends Error {}

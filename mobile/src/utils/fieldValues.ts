@@ -7,6 +7,8 @@ import {
 } from '@throughline/domain/entities';
 import { getFieldChanges } from '@throughline/domain/fieldPaths';
 import { dateSchema } from '@throughline/domain/fields';
+import { formatDate, formatMoney, formatNumber } from '@throughline/domain/format';
+import { DIRECTION_LABELS } from '@throughline/domain/indicatorFormat';
 import {
   DECISION_STATUS_LABELS,
   ENTITY_LABELS,
@@ -19,8 +21,6 @@ import {
 } from '@throughline/domain/labels';
 import { upperFirst } from 'es-toolkit';
 import type { Tables } from '../store/tables';
-import { formatDate, formatMoney, formatNumber } from './format';
-import { DIRECTION_LABELS } from './indicatorFormat';
 
 export interface FormatContext {
   tables: Tables;

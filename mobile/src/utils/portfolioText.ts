@@ -2,10 +2,15 @@ import type { AlignmentGaps } from '@throughline/domain/alignment';
 import type { CalendarDate } from '@throughline/domain/dates';
 import { hasApproval, isReviewOverdue, type Rollup } from '@throughline/domain/decisions';
 import type { Decision } from '@throughline/domain/entities';
+import {
+  formatCompactNumber,
+  formatCount,
+  formatDate,
+  formatShortDate,
+  joinDetails,
+} from '@throughline/domain/format';
 import { DECISION_STATUS_LABELS } from '@throughline/domain/labels';
-import { compact } from 'es-toolkit';
 import { ENTITY_ICONS, type IconName } from '../theme/appearances';
-import { formatCompactNumber, formatCount, formatDate, formatShortDate } from './format';
 
 export type AlignmentGapName = keyof AlignmentGaps;
 
@@ -43,11 +48,6 @@ export const ALIGNMENT_GAP_TEXTS: Record<AlignmentGapName, AlignmentGapText> = {
 };
 
 export const ALIGNMENT_GAP_NAMES = Object.keys(ALIGNMENT_GAP_TEXTS) as AlignmentGapName[];
-
-/** Joins the parts of a details line, skipping the empty ones. */
-export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
-  return compact(parts).join(' · ');
-}
 
 /** "Approved 12 Jun 2026 · Executive board". */
 export function describeDecisionStatus(decision: Decision): string {

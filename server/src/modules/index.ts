@@ -19,11 +19,11 @@ import { profileModule } from './profile/routes';
 import { pushModule } from './push/routes';
 import { reportsModule } from './reports/routes';
 import { searchModule } from './search/routes';
+import type { ServerModule } from './serverModule';
 import { systemModule } from './system/routes';
 import { tasksModule } from './tasks/routes';
 import { timeEntriesModule } from './timeEntries/routes';
 import { widgetsModule } from './widgets/routes';
-import type { ServerModule } from './serverModule';
 
 export const serverModules: readonly ServerModule[] = [
   authModule,

@@ -7,9 +7,9 @@ import {
   getRecordTitle,
 } from '@throughline/domain/entities';
 import { listFieldPaths, readFieldPath } from '@throughline/domain/fieldPaths';
-import { isEqual, pick, union } from 'es-toolkit';
+import { chunk, isEqual, pick, union } from 'es-toolkit';
 import type { MemberContext } from '../services';
-import { insertRows } from './repository';
+import { INSERT_BATCH_SIZE, insertRows } from './repository';
 import type { CompletedWrite } from './resource';
 
 /** A create is compared with the entity's defaults, and so is a delete. */
@@ -37,7 +37,7 @@ export async function recordActivity(
   entityName: EntityName,
   writes: readonly CompletedWrite<AnyEntity>[],
 ): Promise<void> {
-  const { historyTitleField, audience } = getEntityDefinition(entityName);
+  const { historyTitleField } = getEntityDefinition(entityName);
   if (!historyTitleField) return;
   const now = context.services.clock.now().toISOString();
   const rows = writes.flatMap((write) => {
@@ -56,10 +56,12 @@ export async function recordActivity(
       changes: JSON.stringify(changes),
       initiative_id: getInitiativeId(entityName, record),
       task_id: (entityName === 'task' ? record.id : (record.task_id ?? null)) as string | null,
-      member_id: audience === 'organisation' ? null : (record.member_id as string),
+      member_id: (record.member_id ?? null) as string | null,
     };
   });
-  if (rows.length > 0) await context.db.insertInto('activity_events').values(rows).execute();
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
+    await context.db.insertInto('activity_events').values(batch).execute();
+  }
 }
 
 /** Tells each member in `fieldsByMember` that the actor replaced values that they wrote. */

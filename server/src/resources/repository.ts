@@ -17,7 +17,7 @@ import { getUntypedDatabase, listSelections, toEntities, toRow } from './columns
 import type { Condition } from './resource';
 
 /** Keeps a statement under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1000;
+export const INSERT_BATCH_SIZE = 1000;
 
 /** One of the entity's declared filters, or any SQL condition on its table. */
 export type Criteria<Name extends EntityName> = Filter<Name> | Condition;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CustomField } from '@throughline/domain/entities';
-import { compact } from 'es-toolkit';
+import { joinDetails } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { ActionMenu, type MenuAction, Row } from '../Common';
 import { FIELD_ENTITY_LABELS, FIELD_TYPE_ICONS, FIELD_TYPE_LABELS } from '../CustomFields/fieldTypes';
@@ -33,7 +33,7 @@ export function FieldDefinitionRow({ field }: { field: CustomField }): ReactNode
       iconColor={field.archived ? 'textMuted' : 'secondary'}
       title={field.label}
       titleColor={field.archived ? 'textMuted' : 'text'}
-      subtitle={compact(details).join(' · ')}
+      subtitle={joinDetails(details)}
       trailing={null}
       trailingControl={
         <ActionMenu

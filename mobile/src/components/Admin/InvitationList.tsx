@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { toLocalCalendarDate } from '@throughline/domain/dates';
 import type { Invitation } from '@throughline/domain/entities';
+import { formatDate, joinDetails } from '@throughline/domain/format';
 import { ROLE_LABELS } from '@throughline/domain/labels';
 import { matchesSearchQuery } from '@throughline/domain/text';
-import { compact } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useTable } from '../../hooks/useEntities';
 import type { Scope } from '../../hooks/useQueries';
 import { useSession } from '../../hooks/useSession';
-import { formatDate } from '../../utils/format';
 import { compareText } from '../../utils/options';
 import { showToast } from '../../utils/toast';
 import { ActionSheet, Button, EmptyState, GroupItem, Icon, Row, Text } from '../Common';
@@ -89,7 +88,7 @@ export function InvitationList({ scope, query }: { scope: Scope<Invitation>; que
                 {'Expired · '}
               </Text>
             )}
-            {compact(details).join(' · ')}
+            {joinDetails(details)}
           </>
         }
         trailing={<Icon name="dots-vertical" />}

@@ -1,12 +1,12 @@
 import { toLocalCalendarDate } from '@throughline/domain/dates';
 import type { Member, Role } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
 import { ROLE_LABELS } from '@throughline/domain/labels';
 import { type ReactNode, useState } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useEntity } from '../../hooks/useEntities';
 import { useOrgUnitOptions } from '../../hooks/useOptions';
 import { useCurrentMember } from '../../hooks/useSession';
-import { formatDate } from '../../utils/format';
 import { ROLE_OPTIONS } from '../Account/roles';
 import { PropertyRow, RowGroup, SelectSheet } from '../Common';
 import { useAdminWrites } from './useAdminWrites';

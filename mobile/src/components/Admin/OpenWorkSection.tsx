@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { formatCount } from '../../utils/format';
 import { Button, Card, HealthBadge, Notice, QueryFallback, Row, RowGroup, Section } from '../Common';
 import type { OpenWork } from './useOpenWork';
 

@@ -1,8 +1,8 @@
 import { type Member, ROLES } from '@throughline/domain/entities';
+import { formatNumber } from '@throughline/domain/format';
 import { ROLE_LABELS } from '@throughline/domain/labels';
 import type { ReactNode } from 'react';
 import { useOrganisation } from '../../hooks/useSession';
-import { formatNumber } from '../../utils/format';
 import { ROLE_APPEARANCES } from '../Account/roles';
 import { Card, Inline, StackedBar, Stat, Text } from '../Common';
 import { PlanBadge } from './PlanBadge';

@@ -1,5 +1,6 @@
 import { type AnyEntity, getRecordTitle, type Member } from '@throughline/domain/entities';
 import { createValidationError } from '@throughline/domain/errors';
+import { formatCount, formatNumber } from '@throughline/domain/format';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import {
   type Reassignment,
@@ -14,7 +15,6 @@ import { useMemberOptions } from '../../hooks/useOptions';
 import { useSession } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { formatCount, formatNumber } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import { IconLabel, QueryFallback, Section, Stack, Text } from '../Common';
 import { FormSheet, SelectField } from '../Form';

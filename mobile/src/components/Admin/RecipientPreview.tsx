@@ -1,8 +1,8 @@
+import { formatCount, formatNumber } from '@throughline/domain/format';
 import { parseEmailList } from '@throughline/domain/invitations';
 import { partition } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useEntities } from '../../hooks/useEntities';
-import { formatCount, formatNumber } from '../../utils/format';
 import { Notice, Section } from '../Common';
 
 const PREVIEW_EMAIL_COUNT = 10;

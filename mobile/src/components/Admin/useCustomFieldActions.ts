@@ -1,8 +1,8 @@
 import type { CustomField } from '@throughline/domain/entities';
 import { DomainError } from '@throughline/domain/errors';
+import { formatCount } from '@throughline/domain/format';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import { useConfirm } from '../../hooks/useConfirm';
-import { formatCount } from '../../utils/format';
 import { useAdminWrites } from './useAdminWrites';
 
 /** Returns the records that a `resource_in_use` error counts, such as "3 tasks". Rethrows any other error. */

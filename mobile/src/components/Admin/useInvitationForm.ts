@@ -1,14 +1,14 @@
 import { createValidationError } from '@throughline/domain/errors';
+import { formatCount } from '@throughline/domain/format';
 import {
-  bulkInvitationSchema,
   type BulkInvitationResult,
+  bulkInvitationSchema,
   parseEmailList,
 } from '@throughline/domain/invitations';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
 import { useSession } from '../../hooks/useSession';
 import { useZodForm, type ZodForm } from '../../hooks/useZodForm';
-import { formatCount } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 
 function findAddressError(text: string): string | undefined {

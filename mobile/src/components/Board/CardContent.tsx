@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@throughline/domain/dates';
 import { formatHours } from '@throughline/domain/durations';
 import type { Task } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import { countDoneItems } from '@throughline/domain/tasks';
 import { compact } from 'es-toolkit';
 import type { ComponentProps, ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { useEntity } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { describeDueDate } from '../../utils/dueDates';
-import { formatCount } from '../../utils/format';
 import { Avatar, IconLabel, Inline, PendingBadge, Text } from '../Common';
 
 function listDetails(task: Task, currentDate: CalendarDate): ComponentProps<typeof IconLabel>[] {

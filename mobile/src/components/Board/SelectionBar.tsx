@@ -1,8 +1,8 @@
 import type { Changes, Task, TaskStatus } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { useMoveTask } from '../../hooks/useMoveTask';
 import { useWrites } from '../../hooks/useSession';
-import { formatCount } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import { ActionSheet, Button, Inline } from '../Common';
 import { AssigneeSheet } from '../Task/AssigneeSheet';

@@ -1,10 +1,10 @@
 import { TASK_STATUSES, type TaskStatus } from '@throughline/domain/entities';
+import { formatCount, formatNumber } from '@throughline/domain/format';
 import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import type { TaskColumns } from '@throughline/domain/tasks';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes } from '../../theme';
-import { formatCount, formatNumber } from '../../utils/format';
 import { Inline, Text, Touchable } from '../Common';
 import { COLUMN_GAP, STRIP_HEIGHT } from './boardLayout';
 

@@ -4,10 +4,10 @@ import {
   createLinePath,
   type PlottedPoint,
 } from '@throughline/domain/charts';
+import { formatDate } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { type ColorName, colors, fonts } from '../../theme';
-import { formatDate } from '../../utils/format';
 
 const LABEL_PROPS = { fill: colors.textMuted, fontFamily: fonts.regular, fontSize: 12 };
 /** The mean glyph width at the label size. SVG text cannot be measured before it is drawn. */

@@ -1,10 +1,10 @@
 import { calculateChartGeometry, type ChartPoint, listValueTicks } from '@throughline/domain/charts';
+import { formatDate } from '@throughline/domain/format';
 import { minBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G } from 'react-native-svg';
-import { formatDate } from '../../utils/format';
 import { Stack, Text } from '../Common';
 import {
   DateAxis,

@@ -117,5 +117,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
-  value: { maxWidth: '58%' },
+  value: { maxWidth: '52%' },
 });

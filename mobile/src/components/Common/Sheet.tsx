@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes } from '../../theme';
+import { hideToast } from '../../utils/toast';
 import { IconButton } from './Button';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
@@ -43,6 +44,8 @@ export function Sheet({
     return true;
   });
   useEffect(() => {
+    // A toast would cover the sheet's controls.
+    hideToast();
     offset.set(withTiming(0, { duration: ENTRY_DURATION_MS }));
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());

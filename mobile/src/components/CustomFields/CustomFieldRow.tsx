@@ -1,9 +1,9 @@
 import type { CustomField } from '@throughline/domain/entities';
 import { type CustomValues, customValuesSchema, dateSchema } from '@throughline/domain/fields';
+import { formatDate, formatNumber } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { useZodForm } from '../../hooks/useZodForm';
-import { formatDate, formatNumber } from '../../utils/format';
 import { PropertyRow, SelectSheet, Sheet, Text } from '../Common';
 import { FormSheet } from '../Form';
 import { CustomFieldInput } from './CustomFieldInputs';

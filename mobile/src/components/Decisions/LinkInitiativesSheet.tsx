@@ -1,10 +1,10 @@
+import { joinDetails } from '@throughline/domain/format';
 import { INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
 import { difference, partition, union, xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useEntities, useTable } from '../../hooks/useEntities';
 import { useWrites } from '../../hooks/useSession';
 import { sortOptions } from '../../utils/options';
-import { joinDetails } from '../../utils/portfolioText';
 import { MultiSelectSheet } from '../Common';
 
 interface LinkInitiativesSheetProps {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Indicator, Initiative } from '@throughline/domain/entities';
+import { describeAttainment, formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import { getReportedHealth } from '@throughline/domain/portfolio';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { describeAttainment, formatIndicatorValue } from '../../utils/indicatorFormat';
 import { HealthBadge, IconLabel, Inline, PendingBadge, ProgressBar, Text, Touchable } from '../Common';
 import { InitiativeOwnerLine } from '../Portfolio/InitiativeOwnerLine';
 

@@ -1,8 +1,8 @@
 import type { Comment, Post } from '@throughline/domain/entities';
+import { formatElapsedTime } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { useNow } from '../../hooks/useNow';
-import { formatElapsedTime } from '../../utils/format';
 import { Inline, MemberAvatar, PendingBadge, Stack, Text } from '../Common';
 
 interface AuthorHeaderProps {

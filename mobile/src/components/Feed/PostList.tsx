@@ -1,12 +1,12 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Post } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScope } from '../../hooks/useQueries';
 import { useCurrentMember } from '../../hooks/useSession';
 import { radii, shadows } from '../../theme';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { formatCount } from '../../utils/format';
 import { Button, EmptyState } from '../Common';
 import { List } from '../Layout';
 import { PostCard } from './PostCard';

@@ -1,9 +1,9 @@
 import type { Post } from '@throughline/domain/entities';
+import { formatCount, formatNumber } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentMember, useWrites } from '../../hooks/useSession';
 import { sizes } from '../../theme';
-import { formatCount, formatNumber } from '../../utils/format';
 import { Icon, Inline, Text, Touchable } from '../Common';
 
 /** The like button and the comment count. Without `onOpenComments` the count is not a control. */

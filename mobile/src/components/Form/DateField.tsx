@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@throughline/domain/dates';
+import { formatDate } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useAdapters, useCurrentDate } from '../../hooks/useSession';
-import { formatDate } from '../../utils/format';
 import { FieldButton, FieldFrame, type FieldProps } from './FieldFrame';
 
 export function DateField<Values extends FieldValues>({

@@ -1,10 +1,11 @@
-import { parseAmount } from '@throughline/domain/amounts';
+import { hasForeignUnit, parseAmount } from '@throughline/domain/amounts';
 import { formatHours, parseDurationMinutes, toHours } from '@throughline/domain/durations';
+import { formatMoney, formatNumber, getDecimalSeparator } from '@throughline/domain/format';
 import type { ParseResult } from '@throughline/domain/parseResult';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { formatMoney, formatNumber, getDecimalSeparator } from '../../utils/format';
+import { useOrganisation } from '../../hooks/useSession';
 import { Input, type InputProps, Text } from '../Common';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -84,12 +85,17 @@ export function AmountField<Values extends FieldValues>({
   currency,
   ...props
 }: NumberFieldProps<Values> & { currency?: string }): ReactNode {
+  const organisation = useOrganisation();
+  const parseText = (text: string): ParseResult<number> =>
+    hasForeignUnit(text, organisation.currency)
+      ? { isValid: false, message: `Enter a number, or an amount in ${organisation.currency}` }
+      : parseAmount(text, getDecimalSeparator());
   return (
     <ParsedField
       // The iOS numeric keypads have no minus sign.
       keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
       {...props}
-      parseText={(text) => parseAmount(text, getDecimalSeparator())}
+      parseText={parseText}
       formatText={(value) => String(value).replace('.', getDecimalSeparator())}
       formatPreview={(value) => (currency ? formatMoney(value, currency) : formatNumber(value, 6))}
     />

@@ -1,10 +1,10 @@
 import type { ActivityEvent } from '@throughline/domain/entities';
+import { formatElapsedTime } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { useAppSelector, useOrganisation } from '../../hooks/useSession';
 import { selectTables } from '../../store/selectors';
-import { formatElapsedTime } from '../../utils/format';
 import { Inline, MemberAvatar, Stack, Text } from '../Common';
 import { describeActivity } from './describeActivity';
 

@@ -1,10 +1,10 @@
 import { type ActivityEvent, type ChecklistItem, getEntityDefinition } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
+import { formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import { truncateText } from '@throughline/domain/text';
 import { compact, difference, upperFirst } from 'es-toolkit';
 import { type FormatContext, formatFieldLabel, formatFieldValue } from '../../utils/fieldValues';
-import { formatDate } from '../../utils/format';
-import { formatIndicatorValue } from '../../utils/indicatorFormat';
 
 const MAX_VALUE_LENGTH = 120;
 /** Long content that the event of a create does not repeat. */

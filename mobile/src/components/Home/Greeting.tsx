@@ -1,7 +1,7 @@
+import { formatDate } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useCurrentDate, useCurrentMember } from '../../hooks/useSession';
-import { formatDate } from '../../utils/format';
 import { Stack, Text } from '../Common';
 
 function getGreeting(hour: number): string {

@@ -1,11 +1,15 @@
 import type { Indicator } from '@throughline/domain/entities';
+import { formatShortDate } from '@throughline/domain/format';
+import {
+  describeAttainment,
+  formatIndicatorTicks,
+  formatIndicatorValue,
+} from '@throughline/domain/indicatorFormat';
 import { sortMeasurements } from '@throughline/domain/indicators';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import { useCurrentDate } from '../../hooks/useSession';
-import { formatShortDate } from '../../utils/format';
-import { describeAttainment, formatIndicatorTicks, formatIndicatorValue } from '../../utils/indicatorFormat';
 import { Inline, ProgressBar, Text } from '../Common';
 import { IndicatorChart } from '../Indicators/IndicatorChart';
 import { WidgetTitle } from './WidgetParts';

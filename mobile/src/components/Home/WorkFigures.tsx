@@ -1,4 +1,5 @@
 import { ISSUE_SEVERITIES, TASK_STATUSES } from '@throughline/domain/entities';
+import { formatCompactNumber, formatNumber, joinDetails } from '@throughline/domain/format';
 import { ISSUE_SEVERITY_LABELS, TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import type { WorkSummary } from '@throughline/domain/widgets';
 import { sumBy } from 'es-toolkit';
@@ -6,7 +7,6 @@ import type { ReactNode } from 'react';
 import { useCurrentDate } from '../../hooks/useSession';
 import { ISSUE_SEVERITY_COLORS, TASK_STATUS_APPEARANCES } from '../../theme/appearances';
 import { describeDueDate } from '../../utils/dueDates';
-import { formatCompactNumber, formatNumber } from '../../utils/format';
 import { Inline, Notice, StackedBar, Stat, Text } from '../Common';
 
 interface FiguresProps {
@@ -71,7 +71,7 @@ export function OpenIssues({ summary }: FiguresProps): ReactNode {
       </Text>
       <StackedBar segments={segments} />
       <Text size={12} color={segments[0]?.color ?? 'success'} numberOfLines={1}>
-        {worstSeverities.join(' · ') || 'Nothing open'}
+        {joinDetails(worstSeverities) || 'Nothing open'}
       </Text>
     </>
   );

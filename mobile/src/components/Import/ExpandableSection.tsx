@@ -1,6 +1,6 @@
+import { formatNumber } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import type { ColorName } from '../../theme';
-import { formatNumber } from '../../utils/format';
 import { Button, RowGroup, Section, Text } from '../Common';
 
 const INITIAL_ITEM_COUNT = 5;

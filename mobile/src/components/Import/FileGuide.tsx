@@ -1,9 +1,9 @@
+import { formatNumber } from '@throughline/domain/format';
 import type { ImportEntityName } from '@throughline/domain/imports';
 import { COUNT_LIMITS, MAX_UPLOAD_BYTES } from '@throughline/domain/limits';
 import type { ReactNode } from 'react';
 import { useCustomFields } from '../../hooks/useCustomFields';
 import type { IconName } from '../../theme/appearances';
-import { formatNumber } from '../../utils/format';
 import { Badge, Card, Icon, Inline, Notice, Row, RowGroup, Section, Stack, Text } from '../Common';
 
 interface ColumnHint {

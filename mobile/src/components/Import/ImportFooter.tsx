@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@throughline/domain/format';
 import type { ImportEntityName, ImportResult } from '@throughline/domain/imports';
 import type { ReactNode } from 'react';
 import { useIsOnline } from '../../hooks/useSession';
-import { formatCount } from '../../utils/format';
 import { Button, Stack, Text } from '../Common';
 import { usePagePadding } from '../Layout';
 import { hasQuestion } from './questions';

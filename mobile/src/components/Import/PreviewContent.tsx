@@ -1,6 +1,6 @@
+import { formatNumber } from '@throughline/domain/format';
 import type { ImportEntityName } from '@throughline/domain/imports';
 import type { ReactNode } from 'react';
-import { formatNumber } from '../../utils/format';
 import { Button, Card, Icon, Inline, Stat, Text } from '../Common';
 import { ColumnMapping } from './ColumnMapping';
 import { ExpandableSection } from './ExpandableSection';

@@ -1,14 +1,14 @@
 import { formatHours } from '@throughline/domain/durations';
 import type { CreateInput } from '@throughline/domain/entities';
+import { formatDate, formatMoney, joinDetails } from '@throughline/domain/format';
 import type { ImportProblem, ImportResult } from '@throughline/domain/imports';
 import { INITIATIVE_STATUS_LABELS, TASK_STATUS_LABELS } from '@throughline/domain/labels';
-import { compact, isNotNil } from 'es-toolkit';
+import { isNotNil } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useEntity } from '../../hooks/useEntities';
 import { useOrganisation } from '../../hooks/useSession';
 import { ENTITY_ICONS, INITIATIVE_STATUS_COLORS, TASK_STATUS_APPEARANCES } from '../../theme/appearances';
-import { formatDate, formatMoney } from '../../utils/format';
 import { Badge, Icon, Inline, Row, Stack, Text } from '../Common';
 import { describeLocation } from './questions';
 
@@ -32,7 +32,7 @@ export function TaskPreviewRow({ row }: PreviewRowProps): ReactNode {
       iconColor={TASK_STATUS_APPEARANCES[status].color}
       title={task.title}
       titleSize={14}
-      subtitle={compact(details).join(' · ')}
+      subtitle={joinDetails(details)}
       badge={row.is_duplicate && DUPLICATE_BADGE}
     />
   );
@@ -55,7 +55,7 @@ export function InitiativePreviewRow({ row }: PreviewRowProps): ReactNode {
       iconColor={INITIATIVE_STATUS_COLORS[status]}
       title={initiative.name}
       titleSize={14}
-      subtitle={compact(details).join(' · ')}
+      subtitle={joinDetails(details)}
       badge={row.is_duplicate && DUPLICATE_BADGE}
     />
   );

@@ -1,5 +1,5 @@
+import { joinDetails } from '@throughline/domain/format';
 import type { ImportProblem } from '@throughline/domain/imports';
-import { compact } from 'es-toolkit';
 import type { Option } from '../../utils/options';
 import type { ImportPreview } from './useImport';
 
@@ -44,7 +44,7 @@ export function hasQuestion({ code }: ImportProblem): boolean {
 }
 
 export function describeLocation({ row_number: rowNumber, column_name: columnName }: ImportProblem): string {
-  return compact([`Row ${rowNumber}`, columnName]).join(' · ');
+  return joinDetails([`Row ${rowNumber}`, columnName]);
 }
 
 /** Lists the open questions, and the answered ones so that an answer can be changed. */

@@ -1,9 +1,9 @@
 import type { Indicator, Measurement } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
+import { formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import { type ReactNode, useState } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useWrites } from '../../hooks/useSession';
-import { formatDate } from '../../utils/format';
-import { formatIndicatorValue } from '../../utils/indicatorFormat';
 import { Button } from '../Common';
 import { MeasurementSheet } from './MeasurementSheet';
 

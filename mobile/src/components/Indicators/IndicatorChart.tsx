@@ -1,11 +1,11 @@
 import type { Indicator } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
+import { formatIndicatorTicks, formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import { sortMeasurements } from '@throughline/domain/indicators';
 import { truncateText } from '@throughline/domain/text';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
-import { formatCount } from '../../utils/format';
-import { formatIndicatorTicks, formatIndicatorValue } from '../../utils/indicatorFormat';
 import { LineChart } from '../Charts/LineChart';
 
 const MAX_TARGET_LABEL_LENGTH = 28;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Indicator } from '@throughline/domain/entities';
+import { DIRECTION_LABELS, formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { DIRECTION_LABELS, formatIndicatorValue } from '../../utils/indicatorFormat';
 import { Badge, Card, Inline, PropertyRow, RowGroup, Stack, Text } from '../Common';
 import { IndicatorChart } from './IndicatorChart';
 import { IndicatorValue } from './IndicatorValue';

@@ -1,7 +1,7 @@
 import type { Indicator } from '@throughline/domain/entities';
+import { describeAttainment, formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
-import { describeAttainment, formatIndicatorValue } from '../../utils/indicatorFormat';
 import { Inline, Text } from '../Common';
 
 /** The latest value with its attainment. */

@@ -1,8 +1,8 @@
 import type { Measurement } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
+import { formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
-import { formatDate } from '../../utils/format';
-import { formatIndicatorValue } from '../../utils/indicatorFormat';
 import { Icon, PendingBadge, Row } from '../Common';
 
 interface MeasurementRowProps {

@@ -1,9 +1,9 @@
 import type { Initiative } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useCustomFields } from '../../hooks/useCustomFields';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useWrites } from '../../hooks/useSession';
-import { formatDate } from '../../utils/format';
 import { Card, PropertyRow, RowGroup, Section, Text } from '../Common';
 import { CustomFieldRow } from '../CustomFields/CustomFieldRow';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCompactNumber, formatMoney, formatShortDate } from '@throughline/domain/format';
+import { describeBudgetShare } from '@throughline/domain/indicatorFormat';
 import { type ReactNode, useState } from 'react';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
-import { formatCompactNumber, formatMoney, formatShortDate } from '../../utils/format';
-import { describeBudgetShare } from '../../utils/indicatorFormat';
 import { Button, Card, Icon, Inline, ProgressBar, Section, Stat, Text } from '../Common';
 import { RecordSpendSheet } from './RecordSpendSheet';
 

@@ -1,11 +1,11 @@
 import { calculateBurnUpSeries, calculateScheduleVariance } from '@throughline/domain/burnUp';
 import type { CalendarDate } from '@throughline/domain/dates';
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCount, formatNumber } from '@throughline/domain/format';
 import type { BurnUp } from '@throughline/domain/initiativeReports';
 import type { ReactNode } from 'react';
 import { useReport } from '../../hooks/useQueries';
 import { useCurrentDate } from '../../hooks/useSession';
-import { formatCount, formatNumber } from '../../utils/format';
 import { ChartLegend, type LegendEntry } from '../Charts/ChartLegend';
 import { LineChart } from '../Charts/LineChart';
 import { Card, QueryFallback, Section } from '../Common';

@@ -1,9 +1,9 @@
 import type { Initiative } from '@throughline/domain/entities';
+import { formatHourTotal } from '@throughline/domain/format';
 import type { MemberHours } from '@throughline/domain/initiativeReports';
 import { type ReactNode, useState } from 'react';
 import { useCanWrite, useTable } from '../../hooks/useEntities';
 import { useReport } from '../../hooks/useQueries';
-import { formatHourTotal } from '../../utils/format';
 import {
   Button,
   Card,

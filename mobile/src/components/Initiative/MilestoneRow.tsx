@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CalendarDate } from '@throughline/domain/dates';
 import type { Milestone } from '@throughline/domain/entities';
+import { formatCount, formatNumber } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCanWrite } from '../../hooks/useEntities';
@@ -8,7 +9,6 @@ import { useCurrentDate, useWrites } from '../../hooks/useSession';
 import type { ColorName } from '../../theme';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { describeDueDate } from '../../utils/dueDates';
-import { formatCount, formatNumber } from '../../utils/format';
 import { ActionMenu, type MenuAction, PendingBadge, Row, Text } from '../Common';
 
 function describeMilestone(

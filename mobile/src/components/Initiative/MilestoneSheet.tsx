@@ -1,9 +1,9 @@
 import { type Initiative, type Milestone, milestoneDefinition } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useWrites } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';
-import { formatDate } from '../../utils/format';
 import { DateField, FormSheet, TextField } from '../Form';
 
 interface MilestoneSheetProps {

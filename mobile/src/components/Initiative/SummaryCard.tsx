@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCompactNumber, formatHourTotal, formatNumber, joinDetails } from '@throughline/domain/format';
 import { isStatusUpdateDue } from '@throughline/domain/initiatives';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { type HealthReasonItem, useHealthReasons } from '../../hooks/useHealthReasons';
 import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
 import { sizes } from '../../theme';
-import { formatCompactNumber, formatHourTotal, formatNumber } from '../../utils/format';
 import { Card, HealthBadge, Icon, Inline, MemberAvatar, ProgressBar, Stat, Text, Touchable } from '../Common';
 
 type Warning = Pick<HealthReasonItem, 'key' | 'text' | 'color' | 'openCause'>;
@@ -37,7 +36,7 @@ export function SummaryCard({ initiative }: { initiative: Initiative }): ReactNo
       <Inline>
         <MemberAvatar memberId={initiative.owner_id} />
         <Text size={14} numberOfLines={2} grow>
-          {compact([owner?.display_name, unit?.name]).join(' · ')}
+          {joinDetails([owner?.display_name, unit?.name])}
         </Text>
         <HealthBadge health={initiative.health} />
       </Inline>

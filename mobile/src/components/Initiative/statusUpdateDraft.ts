@@ -1,10 +1,10 @@
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCount, formatDate, formatNumber } from '@throughline/domain/format';
+import { formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import type { StatusChanges, TitleSample } from '@throughline/domain/initiativeReports';
 import { HEALTH_LABELS } from '@throughline/domain/labels';
 import { MAX_TEXT_LENGTH } from '@throughline/domain/limits';
 import { truncateText } from '@throughline/domain/text';
-import { formatCount, formatDate, formatNumber } from '../../utils/format';
-import { formatIndicatorValue } from '../../utils/indicatorFormat';
 
 /** "55% → 62%", or only the current value where there is no other. */
 function formatChange<Value>(

@@ -1,4 +1,5 @@
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import type { DeletionSummary } from '@throughline/domain/initiativeReports';
 import { canDeleteTimeEntries, createLockedEntriesError } from '@throughline/domain/initiatives';
 import { ConnectionError, hasErrorCode } from '../../api/http';
@@ -6,7 +7,6 @@ import { useCloseRecordScreens } from '../../hooks/useCloseRecordScreens';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCurrentMember, useSession } from '../../hooks/useSession';
 import { getErrorMessage } from '../../utils/errorMessages';
-import { formatCount } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 
 /** Without a `summary`, the initiative's counters give every figure but the number of issues. */

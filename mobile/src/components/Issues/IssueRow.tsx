@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Issue } from '@throughline/domain/entities';
+import { joinDetails } from '@throughline/domain/format';
 import { isIssueOpen } from '@throughline/domain/issues';
 import { ISSUE_SEVERITY_LABELS, ISSUE_STATUS_LABELS } from '@throughline/domain/labels';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { ENTITY_ICONS, ISSUE_SEVERITY_COLORS } from '../../theme/appearances';
@@ -30,7 +30,7 @@ export function IssueRow({
           <Text size={12} weight="semibold" color={isOpen ? severityColor : 'textMuted'}>
             {ISSUE_SEVERITY_LABELS[issue.severity]}
           </Text>
-          {` · ${compact(details).join(' · ')}`}
+          {` · ${joinDetails(details)}`}
         </>
       }
       icon={isOpen ? ENTITY_ICONS.issue : 'check-circle-outline'}

@@ -1,10 +1,10 @@
+import { formatCount } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppSelector } from '../../hooks/useSession';
 import { selectPendingWriteCount } from '../../store/selectors';
 import { colors, sizes } from '../../theme';
 import type { IconName } from '../../theme/appearances';
-import { formatCount } from '../../utils/format';
 import { Icon, Inline, Text } from '../Common';
 
 function Banner({ icon, text }: { icon: IconName; text: string }): ReactNode {

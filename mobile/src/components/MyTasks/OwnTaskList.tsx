@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatNumber } from '@throughline/domain/format';
 import { DUE_GROUPS, type DueGroup, getDueGroup, sortByUrgency } from '@throughline/domain/taskGroups';
 import { orderBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useCanWrite, useEntities } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
-import { formatNumber } from '../../utils/format';
 import { Button, EmptyState, Section, Text } from '../Common';
 import { useOwnTasks } from '../Time/useWork';
 import { CollapsibleHeading } from './CollapsibleHeading';

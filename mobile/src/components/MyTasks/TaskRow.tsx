@@ -1,5 +1,6 @@
 import { type CalendarDate, countDaysBetween } from '@throughline/domain/dates';
 import type { Task } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
 import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import { getDueGroup } from '@throughline/domain/taskGroups';
 import type { ReactNode } from 'react';
@@ -9,7 +10,6 @@ import { useCurrentDate } from '../../hooks/useSession';
 import { type ColorName, sizes } from '../../theme';
 import { ENTITY_ICONS, TASK_STATUS_APPEARANCES } from '../../theme/appearances';
 import { describeDueDate } from '../../utils/dueDates';
-import { formatDate } from '../../utils/format';
 import { Icon, IconButton, IconLabel, Inline, PendingBadge, Stack, Text, Touchable } from '../Common';
 
 export interface TaskRowActions {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumHours } from '@throughline/domain/durations';
 import { type Initiative, OPEN_TASK_STATUSES } from '@throughline/domain/entities';
+import { formatCount, formatHourTotal, formatNumber } from '@throughline/domain/format';
 import { listWorkloads, type Workload } from '@throughline/domain/taskGroups';
 import { sumBy, takeWhile } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTable } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import { useCurrentDate } from '../../hooks/useSession';
-import { formatCount, formatHourTotal, formatNumber } from '../../utils/format';
 import { compareText } from '../../utils/options';
 import { Avatar, Button, Card, EmptyState, Inline, Notice, Stack, Stat, Text } from '../Common';
 import { CollapsibleHeading } from './CollapsibleHeading';

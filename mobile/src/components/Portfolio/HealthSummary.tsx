@@ -1,10 +1,9 @@
 import { HEALTH_LEVELS, type Initiative } from '@throughline/domain/entities';
+import { formatCount, formatNumber, joinDetails } from '@throughline/domain/format';
 import { HEALTH_LABELS } from '@throughline/domain/labels';
 import { countByHealth } from '@throughline/domain/portfolio';
 import type { ReactNode } from 'react';
 import { HEALTH_APPEARANCES } from '../../theme/appearances';
-import { formatCount, formatNumber } from '../../utils/format';
-import { joinDetails } from '../../utils/portfolioText';
 import { IconLabel, Inline, Stack, StackedBar, Text } from '../Common';
 
 interface HealthSummaryProps {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
+import { formatShortDate } from '@throughline/domain/format';
 import { isStatusUpdateDue } from '@throughline/domain/initiatives';
 import { getReportedHealth, isMilestoneLate } from '@throughline/domain/portfolio';
 import { memo, type ReactNode } from 'react';
@@ -7,7 +8,6 @@ import { View } from 'react-native';
 import { useEntity } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { formatShortDate } from '../../utils/format';
 import { Card, HealthBadge, IconLabel, Inline, PendingBadge, ProgressBar } from '../Common';
 import { CardTitle } from './CardTitle';
 import { InitiativeOwnerLine } from './InitiativeOwnerLine';

@@ -1,11 +1,11 @@
 import type { Initiative } from '@throughline/domain/entities';
+import { joinDetails } from '@throughline/domain/format';
 import { INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntity } from '../../hooks/useEntities';
 import { colors } from '../../theme';
 import { INITIATIVE_STATUS_COLORS } from '../../theme/appearances';
-import { joinDetails } from '../../utils/portfolioText';
 import { Inline, MemberAvatar, Text } from '../Common';
 
 /** The owner, the org unit and the status. */

@@ -1,8 +1,8 @@
 import { calculateRollup } from '@throughline/domain/decisions';
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCompactNumber, formatHourTotal } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useOrganisation } from '../../hooks/useSession';
-import { formatCompactNumber, formatHourTotal } from '../../utils/format';
 import { describeBudget } from '../../utils/portfolioText';
 import { Card, HealthBadge, Inline, ProgressBar, Stat, Text } from '../Common';
 

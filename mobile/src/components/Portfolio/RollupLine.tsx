@@ -1,7 +1,7 @@
 import type { Rollup } from '@throughline/domain/decisions';
+import { formatCompactNumber, formatCount, formatHourTotal } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useOrganisation } from '../../hooks/useSession';
-import { formatCompactNumber, formatCount, formatHourTotal } from '../../utils/format';
 import { describeBudget } from '../../utils/portfolioText';
 import { Text } from '../Common';
 

@@ -1,9 +1,9 @@
+import { formatDate } from '@throughline/domain/format';
 import { getTimelinePercent, type TimelineWindow } from '@throughline/domain/timeline';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentDate } from '../../hooks/useSession';
 import { colors, lineHeights } from '../../theme';
-import { formatDate } from '../../utils/format';
 import { Text } from '../Common';
 
 const LABEL_WIDTH = 44;

@@ -1,7 +1,7 @@
+import { formatDate } from '@throughline/domain/format';
 import type { TimelineWindow } from '@throughline/domain/timeline';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatDate } from '../../utils/format';
 import { createOptions } from '../../utils/options';
 import { Chip, GroupItem, IconButton, Inline, SelectSheet, Text, Touchable } from '../Common';
 import { TimelineAxis } from './TimelineAxis';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative, Milestone } from '@throughline/domain/entities';
+import { formatCount, formatDate, joinDetails } from '@throughline/domain/format';
 import { HEALTH_LABELS, INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
 import { getReportedHealth, isMilestoneLate } from '@throughline/domain/portfolio';
 import {
@@ -13,8 +14,6 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCurrentDate } from '../../hooks/useSession';
 import { type ColorName, colors, radii } from '../../theme';
 import { HEALTH_APPEARANCES } from '../../theme/appearances';
-import { formatCount, formatDate } from '../../utils/format';
-import { joinDetails } from '../../utils/portfolioText';
 import { Icon, Inline, Text, Touchable } from '../Common';
 import { TimelineGrid, TodayLine } from './TimelineAxis';
 

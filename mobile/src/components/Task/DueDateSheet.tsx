@@ -1,10 +1,10 @@
 import type { CalendarDate } from '@throughline/domain/dates';
+import { formatDate } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useAdapters, useCurrentDate } from '../../hooks/useSession';
 import type { IconName } from '../../theme/appearances';
 import { listDueDatePresets } from '../../utils/dueDates';
-import { formatDate } from '../../utils/format';
 import { Row, Sheet, Text } from '../Common';
 
 interface DueDateSheetProps {

@@ -1,5 +1,6 @@
 import { formatHours } from '@throughline/domain/durations';
 import type { Changes, Task } from '@throughline/domain/entities';
+import { formatShortDate } from '@throughline/domain/format';
 import { isTaskOverdue } from '@throughline/domain/tasks';
 import { type ReactNode, useState } from 'react';
 import { useCustomFields } from '../../hooks/useCustomFields';
@@ -8,7 +9,6 @@ import { useScope } from '../../hooks/useQueries';
 import { useCurrentDate, useWrites } from '../../hooks/useSession';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { describeDueDate } from '../../utils/dueDates';
-import { formatShortDate } from '../../utils/format';
 import { MemberAvatar, PropertyRow, RowGroup, SelectSheet } from '../Common';
 import { CustomFieldRow } from '../CustomFields/CustomFieldRow';
 import { AssigneeSheet } from './AssigneeSheet';

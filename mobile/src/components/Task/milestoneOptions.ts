@@ -1,6 +1,6 @@
 import type { Milestone } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
 import { sortBy } from 'es-toolkit';
-import { formatDate } from '../../utils/format';
 import type { Option } from '../../utils/options';
 
 export function listMilestoneOptions(milestones: readonly Milestone[]): Option[] {

@@ -2,11 +2,11 @@ import { type CalendarDate, getWeekStart, listWeekDates } from '@throughline/dom
 import { formatHours } from '@throughline/domain/durations';
 import type { TimeEntry } from '@throughline/domain/entities';
 import { createValidationError } from '@throughline/domain/errors';
+import { formatCount, formatDate } from '@throughline/domain/format';
 import { assertWithinDailyLimit, sumEntryHours } from '@throughline/domain/timesheets';
 import { pick, without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWrites } from '../../hooks/useSession';
-import { formatCount, formatDate } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import { MultiSelectSheet } from '../Common';
 import { useWeekEntries } from './useWork';

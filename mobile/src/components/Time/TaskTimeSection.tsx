@@ -1,11 +1,11 @@
 import { formatHours, sumHours } from '@throughline/domain/durations';
 import type { Task } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import { sumEntryHours } from '@throughline/domain/timesheets';
 import { orderBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
-import { formatCount } from '../../utils/format';
 import { Button, Card, Inline, ProgressBar, QueryFallback, RowGroup, Section, Text } from '../Common';
 import { LogTimeSheet } from './LogTimeSheet';
 import { StartTimerButton } from './StartTimerButton';

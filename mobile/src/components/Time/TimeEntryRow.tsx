@@ -1,9 +1,9 @@
 import { formatHours } from '@throughline/domain/durations';
 import type { TimeEntry } from '@throughline/domain/entities';
+import { formatRelativeDate } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
-import { formatRelativeDate } from '../../utils/format';
 import { IconLabel, Inline, MemberAvatar, PendingBadge, Row, Text } from '../Common';
 
 export function TimeEntryRow({ entry, onPress }: { entry: TimeEntry; onPress(): void }): ReactNode {

@@ -1,10 +1,10 @@
 import { formatHours } from '@throughline/domain/durations';
 import type { TimeEntry } from '@throughline/domain/entities';
+import { formatDate } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentMember, useWrites } from '../../hooks/useSession';
-import { formatDate } from '../../utils/format';
 import { Button, Inline, Notice, Sheet, Stack, Text } from '../Common';
 import { CopyEntrySheet } from './CopyEntrySheet';
 import { TimeEntryForm } from './TimeEntryForm';

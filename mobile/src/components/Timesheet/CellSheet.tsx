@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@throughline/domain/dates';
 import { formatHours } from '@throughline/domain/durations';
+import { formatDate } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { sizes } from '../../theme';
-import { formatDate } from '../../utils/format';
 import { Button, PendingBadge, Row, RowGroup, Sheet } from '../Common';
 import { LogTimeSheet } from '../Time/LogTimeSheet';
 import { TimeEntrySheet } from '../Time/TimeEntrySheet';

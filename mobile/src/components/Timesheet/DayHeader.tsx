@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@throughline/domain/dates';
+import { formatDate, formatNumber } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentDate } from '../../hooks/useSession';
 import { colors, radii } from '../../theme';
-import { formatDate, formatNumber } from '../../utils/format';
 import { ColumnText, DayColumns, useHasNarrowColumns } from './DayColumns';
 
 export function DayHeader({ weekStart }: { weekStart: CalendarDate }): ReactNode {

@@ -5,12 +5,12 @@ import {
   getWeekRange,
   getWeekStart,
 } from '@throughline/domain/dates';
+import { formatDate } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
 import { useShareFile } from '../../hooks/useShareFile';
 import type { IconName } from '../../theme/appearances';
-import { formatDate } from '../../utils/format';
 import { ActionMenu, type MenuAction } from '../Common';
 import { formatWeekDates, formatWeekNumber } from './weekLabels';
 

@@ -1,11 +1,11 @@
 import type { CalendarDate } from '@throughline/domain/dates';
 import { formatHours, sumHours } from '@throughline/domain/durations';
+import { formatNumber } from '@throughline/domain/format';
 import { matchesSearchQuery } from '@throughline/domain/text';
 import type { TimesheetSummary } from '@throughline/domain/timesheets';
 import { type ReactNode, useState } from 'react';
 import { useTable } from '../../hooks/useEntities';
 import { useReport } from '../../hooks/useQueries';
-import { formatNumber } from '../../utils/format';
 import { sortOptions } from '../../utils/options';
 import { Avatar, Card, Chip, EmptyState, GroupItem, Inline, Row, SearchInput, Stat, Text } from '../Common';
 import { List } from '../Layout';

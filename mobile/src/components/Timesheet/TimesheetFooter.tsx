@@ -1,12 +1,12 @@
 import { type CalendarDate, toLocalCalendarDate } from '@throughline/domain/dates';
 import { formatHours } from '@throughline/domain/durations';
 import type { TimesheetSubmission } from '@throughline/domain/entities';
+import { formatShortDate } from '@throughline/domain/format';
 import { sumEntryHours } from '@throughline/domain/timesheets';
 import type { ReactNode } from 'react';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentDate, useWrites } from '../../hooks/useSession';
-import { formatShortDate } from '../../utils/format';
 import { Button, IconLabel, Inline, PendingBadge, Stack, Text } from '../Common';
 import { ColumnText, DayColumns, useGridPadding } from './DayColumns';
 import type { Timesheet } from './useTimesheet';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type CalendarDate, getWeekStart } from '@throughline/domain/dates';
+import { formatCount } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { useAppSelector } from '../../hooks/useSession';
-import { formatCount } from '../../utils/format';
 import { Button, Card, EmptyState, Inline, Notice } from '../Common';
 import { List } from '../Layout';
 import { TaskPickerSheet } from '../Time/TaskPickerSheet';

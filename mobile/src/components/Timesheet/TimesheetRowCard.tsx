@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CalendarDate } from '@throughline/domain/dates';
 import { formatHours } from '@throughline/domain/durations';
+import { formatDate, joinDetails } from '@throughline/domain/format';
 import { sumEntryHours } from '@throughline/domain/timesheets';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEntity } from '../../hooks/useEntities';
 import { useAppSelector, useCurrentDate } from '../../hooks/useSession';
 import { selectPendingIds } from '../../store/selectors';
 import { colors, radii, sizes } from '../../theme';
-import { formatDate } from '../../utils/format';
 import { IconButton, Inline, PendingBadge, Text, Touchable } from '../Common';
 import { ColumnText, DayColumns } from './DayColumns';
 import type { TimesheetRow } from './timesheetRows';
@@ -76,7 +75,7 @@ export function TimesheetRowCard({
           <Text numberOfLines={2}>{task.title}</Text>
           <Inline>
             <Text size={12} color="textMuted" numberOfLines={1}>
-              {compact([isTaskDeleted && 'Deleted task', initiative?.name]).join(' · ')}
+              {joinDetails([isTaskDeleted && 'Deleted task', initiative?.name])}
             </Text>
             {pendingEntryId ? (
               <View style={styles.badge}>

@@ -1,11 +1,11 @@
 import { addDays, type CalendarDate } from '@throughline/domain/dates';
 import type { TimeEntry, TimesheetSubmission } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import { union, uniq, without } from 'es-toolkit';
 import { useCanWrite, useTable } from '../../hooks/useEntities';
 import { usePreference } from '../../hooks/usePreference';
 import { type QueryStatus, useScope } from '../../hooks/useQueries';
 import { useCurrentMember } from '../../hooks/useSession';
-import { formatCount } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 import { useOwnTasks, useSubmission, useWeekEntries } from '../Time/useWork';
 import { buildTimesheetRows, type TimesheetRow } from './timesheetRows';

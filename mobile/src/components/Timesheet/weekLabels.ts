@@ -1,5 +1,5 @@
 import { type CalendarDate, getIsoWeek, getWeekEnd } from '@throughline/domain/dates';
-import { formatDate } from '../../utils/format';
+import { formatDate } from '@throughline/domain/format';
 
 export function formatWeekNumber(weekStart: CalendarDate): string {
   return `Week ${getIsoWeek(weekStart).week}`;

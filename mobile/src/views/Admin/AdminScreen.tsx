@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { formatCount, formatNumber, joinDetails } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { OrganisationCard } from '../../components/Admin/OrganisationCard';
 import { formatTimeZone } from '../../components/Admin/organisationOptions';
@@ -8,7 +8,6 @@ import { useEntities } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import { useOrganisation } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { formatCount, formatNumber } from '../../utils/format';
 
 export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactNode {
   const organisation = useOrganisation();
@@ -36,7 +35,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactNode {
               icon="account-multiple-outline"
               iconColor="secondary"
               title="Members"
-              subtitle={compact(memberCounts).join(' · ')}
+              subtitle={joinDetails(memberCounts)}
               onPress={() => navigation.navigate('Members')}
             />
             <Row

@@ -1,3 +1,4 @@
+import { formatNumber } from '@throughline/domain/format';
 import { partition } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { ConnectionNotice } from '../../components/Account/ConnectionNotice';
@@ -8,7 +9,6 @@ import { Header, Screen, usePagePadding } from '../../components/Layout';
 import { useEntities } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import type { ScreenProps } from '../../navigation/routes';
-import { formatNumber } from '../../utils/format';
 import { createOptions } from '../../utils/options';
 
 function appendCount(label: string, records: readonly unknown[]): string {

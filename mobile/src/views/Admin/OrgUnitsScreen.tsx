@@ -1,4 +1,5 @@
 import type { OrgUnit } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import { flattenUnitTree, listSubtreeIds } from '@throughline/domain/orgUnits';
 import { countBy, sumBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
@@ -11,7 +12,6 @@ import { Header, List, Screen } from '../../components/Layout';
 import { useEntities } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import { useIsOnline } from '../../hooks/useSession';
-import { formatCount } from '../../utils/format';
 
 /** Deep levels indent less, so that level 12 still has room for a name on a narrow phone. */
 function getIndentation(depth: number): number {

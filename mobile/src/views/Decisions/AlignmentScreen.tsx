@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Alignment } from '@throughline/domain/alignment';
 import { getRecordTitle } from '@throughline/domain/entities';
+import { formatHourTotal } from '@throughline/domain/format';
 import { mapValues } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -20,7 +21,6 @@ import { PagedItems } from '../../components/Decisions/PagedItems';
 import { Header, Screen, ScrollContent } from '../../components/Layout';
 import { useTable } from '../../hooks/useEntities';
 import { useAlignment } from '../../hooks/usePortfolio';
-import { formatHourTotal } from '../../utils/format';
 import { createOptions } from '../../utils/options';
 
 type PeriodName = keyof typeof ALIGNMENT_PERIODS;

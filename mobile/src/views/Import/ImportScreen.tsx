@@ -1,4 +1,5 @@
 import type { Initiative } from '@throughline/domain/entities';
+import { formatCount } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { Card, EmptyState, Notice } from '../../components/Common';
 import { FileGuide } from '../../components/Import/FileGuide';
@@ -8,7 +9,6 @@ import { useImport } from '../../components/Import/useImport';
 import { Header, RecordScreen, Screen, ScrollContent } from '../../components/Layout';
 import { useCanWrite } from '../../hooks/useEntities';
 import type { ScreenProps } from '../../navigation/routes';
-import { formatCount } from '../../utils/format';
 
 const MESSAGES = {
   task: {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Indicator, Measurement } from '@throughline/domain/entities';
+import { formatNumber } from '@throughline/domain/format';
 import { sortMeasurements } from '@throughline/domain/indicators';
 import { type ReactNode, useState } from 'react';
 import { Button, EmptyState, GroupItem, IconButton, PendingBadge, Section } from '../../components/Common';
@@ -13,7 +14,6 @@ import { useScope } from '../../hooks/useQueries';
 import { useWrites } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { formatNumber } from '../../utils/format';
 
 function IndicatorDetail({ indicator }: { indicator: Indicator }): ReactNode {
   const { id, unit, initiative_id: initiativeId } = indicator;

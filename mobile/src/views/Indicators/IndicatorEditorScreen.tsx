@@ -1,4 +1,5 @@
 import type { Indicator } from '@throughline/domain/entities';
+import { DIRECTION_LABELS } from '@throughline/domain/indicatorFormat';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice, Section } from '../../components/Common';
@@ -9,7 +10,6 @@ import { RecordScreen } from '../../components/Layout';
 import { useEntity } from '../../hooks/useEntities';
 import { useOrganisation } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { DIRECTION_LABELS } from '../../utils/indicatorFormat';
 import { createOptions } from '../../utils/options';
 
 const KIND_OPTIONS = createOptions({ KPI: 'KPI', KFI: 'KFI' });

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Issue } from '@throughline/domain/entities';
+import { formatElapsedTime } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { CommentThread } from '../../components/Comments/CommentThread';
 import { ActionMenu, Inline, PendingBadge, Stack, Text } from '../../components/Common';
@@ -12,7 +13,6 @@ import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useNow } from '../../hooks/useNow';
 import { useWrites } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
-import { formatElapsedTime } from '../../utils/format';
 
 function IssueMenu({ issue }: { issue: Issue }): ReactNode {
   const navigation = useNavigation();

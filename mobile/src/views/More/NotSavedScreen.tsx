@@ -1,3 +1,4 @@
+import { formatCount } from '@throughline/domain/format';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { Button, Card, EmptyState, Inline, Notice, Text } from '../../components/Common';
@@ -9,7 +10,6 @@ import type { FailedCommand } from '../../sync/commands';
 import { describeCommand } from '../../sync/messages';
 import { describeErrorBody } from '../../utils/errorMessages';
 import { describeFieldValues } from '../../utils/fieldValues';
-import { formatCount } from '../../utils/format';
 import { showToast } from '../../utils/toast';
 
 function FailedWriteCard({ command }: { command: FailedCommand }): ReactNode {

@@ -1,3 +1,4 @@
+import { formatCount } from '@throughline/domain/format';
 import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import type { ReactNode } from 'react';
 import { Button, Chip, EmptyState, FilterBar, FilterChip } from '../../components/Common';
@@ -6,7 +7,6 @@ import { TaskSectionList } from '../../components/MyTasks/TaskSectionList';
 import { useTaskList } from '../../components/MyTasks/useTaskList';
 import { useEntities } from '../../hooks/useEntities';
 import type { ScreenProps } from '../../navigation/routes';
-import { formatCount } from '../../utils/format';
 import { createNameOptions, createOptions, sortOptions } from '../../utils/options';
 
 export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>): ReactNode {

@@ -1,4 +1,5 @@
 import { toLocalCalendarDate } from '@throughline/domain/dates';
+import { formatRelativeDate } from '@throughline/domain/format';
 import { groupBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Button, EmptyState, GroupItem, Section, Stack } from '../../components/Common';
@@ -8,7 +9,6 @@ import { PushPermissionCard } from '../../components/Notifications/PushPermissio
 import { useUnreadCountLabel } from '../../components/Notifications/useUnreadCountLabel';
 import { useScope } from '../../hooks/useQueries';
 import { useCurrentDate, useWrites } from '../../hooks/useSession';
-import { formatRelativeDate } from '../../utils/format';
 
 const PAGE_SIZE = 40;
 

@@ -1,5 +1,5 @@
 import { ISSUE_SEVERITIES, type IssueSeverity, type Milestone } from '@throughline/domain/entities';
-import { formatDate, formatHourTotal, formatNumber } from '@throughline/domain/format';
+import { formatDate, formatHourTotal, formatNumber, joinDetails } from '@throughline/domain/format';
 import { getScheduleWeek } from '@throughline/domain/initiatives';
 import {
   INITIATIVE_STATUS_LABELS,
@@ -7,7 +7,7 @@ import {
   ISSUE_STATUS_LABELS,
 } from '@throughline/domain/labels';
 import { getReportedHealth } from '@throughline/domain/portfolio';
-import { compact, orderBy, sortBy } from 'es-toolkit';
+import { orderBy, sortBy } from 'es-toolkit';
 import { getZonedDate } from '../../timeZones';
 import { drawFigures, drawHeading, drawTitle } from './blocks';
 import { createBudgetFigure, createProgressFigure, listHealthReasonLines } from './figures';
@@ -37,7 +37,7 @@ function drawSummary(document: ReportDocument, data: PageData, category: string)
   drawTitle(document, {
     category,
     title: initiative.name,
-    subtitle: compact(facts).join(' · '),
+    subtitle: joinDetails(facts),
     health: getReportedHealth(initiative) ?? 'closed',
   });
   if (initiative.description) document.appendText(initiative.description, { isParagraph: true }, GAP);

@@ -1,10 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
 import { calculateRollup } from '@throughline/domain/decisions';
 import type { Decision, Initiative } from '@throughline/domain/entities';
-import { formatCount, formatDate, formatHourTotal, formatNumber } from '@throughline/domain/format';
+import {
+  formatCount,
+  formatDate,
+  formatHourTotal,
+  formatNumber,
+  joinDetails,
+} from '@throughline/domain/format';
 import { DECISION_STATUS_LABELS, INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
 import { countByHealth, getReportedHealth } from '@throughline/domain/portfolio';
-import { compact } from 'es-toolkit';
 import {
   drawFigures,
   drawHeading,
@@ -134,7 +139,7 @@ export async function drawDecisionPages(
   drawTitle(document, {
     category: 'Steering report · Decision',
     title: decision.title,
-    subtitle: compact(facts).join(' · '),
+    subtitle: joinDetails(facts),
     health: decision.health,
   });
   drawTotals(document, data);

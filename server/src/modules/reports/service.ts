@@ -1,8 +1,7 @@
 import { Readable } from 'node:stream';
-import { formatDate } from '@throughline/domain/format';
+import { formatDate, joinDetails } from '@throughline/domain/format';
 import { HEALTH_LABELS, INITIATIVE_STATUS_LABELS } from '@throughline/domain/labels';
 import { type PortfolioFilters, sortInitiatives } from '@throughline/domain/portfolio';
-import { compact } from 'es-toolkit';
 import { FileResponse } from '../../http/routes';
 import { findRecords, getRecord } from '../../resources/repository';
 import type { MemberContext } from '../../services';
@@ -49,13 +48,13 @@ export async function createPortfolioReport(
 ): Promise<FileResponse> {
   const { initiatives, customFields } = await loadPortfolio(context, filters);
   const data = await loadReportData(context, initiatives);
-  const filterText = compact([
+  const filterText = joinDetails([
     filters.org_unit_id && `Org unit: ${data.units.get(filters.org_unit_id)?.name}`,
     filters.status && `Status: ${INITIATIVE_STATUS_LABELS[filters.status]}`,
     filters.owner_id && `Owner: ${data.members.get(filters.owner_id)?.display_name}`,
     filters.health && `Health: ${HEALTH_LABELS[filters.health]}`,
-    ...customFields.map(({ id, label }) => filters.custom?.[id] && `${label}: ${filters.custom[id]}`),
-  ]).join(' · ');
+    ...customFields.map(({ id, label }) => (filters.custom?.[id] ? `${label}: ${filters.custom[id]}` : null)),
+  ]);
   return createReport(data, 'Portfolio', (document) => drawPortfolioPages(document, data, filterText));
 }
 
