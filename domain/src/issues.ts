@@ -31,6 +31,21 @@ export function assertIssueTransition(previous: IssueState | null, issue: IssueS
   }
 }
 
+/** Returns the updates that resolve `issue`. Each carries `resolution`, which marks the first of two as intermediate. */
+export function listResolveSteps(issue: IssueState, resolution: string): IssueState[] {
+  const statuses: IssueStatus[] = issue.status === 'open' ? ['in_progress', 'resolved'] : ['resolved'];
+  return statuses.map((status) => ({ status, resolution }));
+}
+
+export function isIntermediateResolveStep(previous: IssueState, issue: IssueState): boolean {
+  return (
+    previous.status === 'open' &&
+    issue.status === 'in_progress' &&
+    !previous.resolution &&
+    Boolean(issue.resolution)
+  );
+}
+
 /** Reopening clears the note, so that the next resolution needs its own. */
 export function getResolution(previous: IssueState | null, issue: IssueState): string | null {
   return previous?.status === 'resolved' && issue.status === 'open' ? null : issue.resolution;

@@ -1,6 +1,6 @@
 import { type Issue, ISSUE_STATUSES, type IssueStatus } from '@throughline/domain/entities';
 import { longTextSchema } from '@throughline/domain/fields';
-import { isIssueOpen } from '@throughline/domain/issues';
+import { isIssueOpen, listResolveSteps } from '@throughline/domain/issues';
 import { ISSUE_STATUS_LABELS } from '@throughline/domain/labels';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,8 +49,8 @@ function ResolveSheet({ issue, onClose }: { issue: Issue; onClose(): void }): Re
     schema: resolutionSchema,
     defaultValues: { resolution: issue.resolution ?? '' },
     async onSubmit({ resolution }) {
-      if (issue.status === 'open') await writes.updateRecord('issue', issue.id, { status: 'in_progress' });
-      await writes.updateRecord('issue', issue.id, { status: 'resolved', resolution });
+      for (const step of listResolveSteps(issue, resolution))
+        await writes.updateRecord('issue', issue.id, step);
     },
   });
   return (

@@ -1,3 +1,4 @@
+import { listResolveSteps } from '@throughline/domain/issues';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
 
@@ -100,4 +101,10 @@ test("the owner, the creator and the task's assignee are notified once per event
   expect(await listIssueNotifications(org.member)).toEqual(['severity', 'status']);
   expect(await listIssueNotifications(assignee)).toEqual(['raised', 'severity', 'status', 'assigned']);
   expect(await listIssueNotifications(org.admin)).toEqual([]);
+});
+
+test('resolving an open issue notifies once, although it takes two updates', async ({ org }) => {
+  const issue = await raiseIssue(org);
+  for (const step of listResolveSteps(issue, 'Fixed')) await org.leader.updateRecord('issue', issue.id, step);
+  expect(await org.member.listRecords('notification')).toMatchObject([{ details: { status: 'resolved' } }]);
 });

@@ -1,5 +1,10 @@
 import type { Issue } from '@throughline/domain/entities';
-import { assertIssueTransition, getDefaultIssueOwnerId, getResolution } from '@throughline/domain/issues';
+import {
+  assertIssueTransition,
+  getDefaultIssueOwnerId,
+  getResolution,
+  isIntermediateResolveStep,
+} from '@throughline/domain/issues';
 import { assertSameInitiative } from '../../resources/references';
 import { getRecord } from '../../resources/repository';
 import type { CompletedWrite, Resource } from '../../resources/resource';
@@ -13,15 +18,19 @@ async function findDefaultOwnerId(context: MemberContext, issue: Issue): Promise
   return getDefaultIssueOwnerId(await getRecord(context, 'member', initiative.owner_id));
 }
 
-async function notifyMembers(
-  context: MemberContext,
-  { previous, record: issue, hasChanged }: CompletedWrite<Issue>,
-): Promise<void> {
+function getNotifiedChange({ previous, record: issue, hasChanged }: CompletedWrite<Issue>): string | null {
+  if (!previous) return 'raised';
+  if (hasChanged('status') && !isIntermediateResolveStep(previous, issue)) return 'status';
+  return hasChanged('severity') ? 'severity' : null;
+}
+
+async function notifyMembers(context: MemberContext, write: CompletedWrite<Issue>): Promise<void> {
+  const { record: issue, hasChanged } = write;
   const target = { target_type: 'issue', target_id: issue.id, target_title: issue.title } as const;
   const drafts: NotificationDraft[] = [];
   if (hasChanged('owner_id')) drafts.push({ ...target, kind: 'assigned', recipientIds: [issue.owner_id] });
 
-  const change = previous ? (['status', 'severity'] as const).find((field) => hasChanged(field)) : 'raised';
+  const change = getNotifiedChange(write);
   if (change) {
     const task = issue.task_id ? await getRecord(context, 'task', issue.task_id) : undefined;
     drafts.push({
