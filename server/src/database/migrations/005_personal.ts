@@ -33,9 +33,9 @@ async function createSearchSchema(db: Kysely<unknown>): Promise<void> {
 
   await sql`
     -- Row-level security disables trigram indexes, so this runs as the owner and filters on app.org_id itself.
-    -- Returns the best rows_per_type records of each type that contain every word of query.
-    create function search_records(query text, entity_types text[], rows_per_type integer)
-    returns table (entity_type text, id uuid, title text, status text, initiative_id uuid, match_rank integer, rank_in_type bigint)
+    -- Returns the records that contain every word of query, in the order of (rank, id), from after_rank and after_id on.
+    create function search_records(query text, entity_type text, after_rank integer, after_id uuid, row_limit integer)
+    returns table (id uuid, title text, status text, initiative_id uuid, rank integer)
     language plpgsql stable security definer set search_path = pg_catalog, pg_temp as $$
     declare
       phrase text := public.normalize_search_text(query);
@@ -47,32 +47,29 @@ async function createSearchSchema(db: Kysely<unknown>): Promise<void> {
         from generate_subscripts(word_patterns, 1) word_index);
     begin
       if phrase = '' then return; end if;
-      foreach entity_type in array entity_types loop
-        return query execute format($query$
-          select %1$L::text, id, title, status, initiative_id, match_rank,
-            row_number() over (order by match_rank, is_finished, octet_length(title), id)
-          from (
-            select id, %2$I as title, status, %3$s as initiative_id,
-              case
-                when starts_with(search_text, $1 || chr(10)) then 0
-                when starts_with(search_text, $1) then 1
-                when strpos(split_part(search_text, chr(10), 1), ' ' || $1) > 0 then 2
-                when split_part(search_text, chr(10), 1) like all ($4) then 3
-                else 4
-              end as match_rank,
-              status in ('done', 'resolved', 'closed', 'completed', 'withdrawn') as is_finished
-            from public.%4$I
-            where org_id = $2 and %5$s
-            order by match_rank, is_finished, octet_length(%2$I), id
-            limit $3
-          ) matches$query$,
-          entity_type,
-          case entity_type when 'initiative' then 'name' else 'title' end,
-          case when entity_type in ('task', 'issue') then 'initiative_id' else 'null::uuid' end,
-          entity_type || 's',
-          word_conditions)
-        using phrase, nullif(current_setting('app.org_id', true), '')::uuid, rows_per_type, word_patterns;
-      end loop;
+      return query execute format($query$
+        select * from (
+          -- The rank orders by the kind of match, then unfinished work first, then by the length of the title.
+          select id, %1$I, status, %2$s,
+            10000 * case
+              when starts_with(search_text, $1 || chr(10)) then 0
+              when starts_with(search_text, $1) then 1
+              when strpos(split_part(search_text, chr(10), 1), ' ' || $1) > 0 then 2
+              when split_part(search_text, chr(10), 1) like all ($4) then 3
+              else 4
+            end + 1000 * (status in ('done', 'resolved', 'closed', 'completed', 'withdrawn'))::integer
+            + octet_length(%1$I) as rank
+          from public.%3$I
+          where org_id = $2 and %4$s
+        ) matches
+        where $5 is null or (rank, id) > ($5, $6)
+        order by rank, id
+        limit $3$query$,
+        case entity_type when 'initiative' then 'name' else 'title' end,
+        case when entity_type in ('task', 'issue') then 'initiative_id' else 'null::uuid' end,
+        entity_type || 's',
+        word_conditions)
+      using phrase, nullif(current_setting('app.org_id', true), '')::uuid, row_limit, word_patterns, after_rank, after_id;
     end $$;`.execute(db);
 }
 

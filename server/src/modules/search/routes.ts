@@ -4,16 +4,12 @@ import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination';
 import { registerReadRoute } from '../../http/routes';
 import type { ServerModule } from '../serverModule';
-import { searchRecords } from './repository';
+import { searchCursorSchema, searchRecords } from './repository';
 
 const searchQuerySchema = pageQuerySchema.extend({
   q: nameSchema,
   entity_type: z.enum(SEARCH_ENTITY_TYPES).optional(),
-  // A ranked list has no key to resume from, so its cursor is an offset.
-  cursor: z
-    .string()
-    .regex(/^\d{1,6}$/, 'must be a next_cursor value')
-    .optional(),
+  cursor: searchCursorSchema.optional(),
 });
 
 export const searchModule: ServerModule = {
@@ -29,7 +25,7 @@ export const searchModule: ServerModule = {
       (context, { query }) =>
         searchRecords(context, query.q, {
           entityTypes: query.entity_type ? [query.entity_type] : SEARCH_ENTITY_TYPES,
-          offset: Number(query.cursor ?? 0),
+          cursor: query.cursor,
           limit: query.limit,
         }),
     );

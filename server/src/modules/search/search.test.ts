@@ -26,10 +26,10 @@ test('search finds the four entities of the own organisation only', async ({ org
 
   expect(await searchRecords(org.viewer, 'freight')).toMatchObject({
     items: [
-      { entity_type: 'decision', title: 'Freight strategy', status: 'proposed', initiative_id: null },
-      { entity_type: 'initiative', id: initiative.id, status: 'active' },
       { entity_type: 'issue', title: 'Freight strike', status: 'open', initiative_id: initiative.id },
       { entity_type: 'task', title: 'Freight tender', status: 'todo', initiative_id: initiative.id },
+      { entity_type: 'initiative', id: initiative.id, status: 'active' },
+      { entity_type: 'decision', title: 'Freight strategy', status: 'proposed', initiative_id: null },
     ],
     next_cursor: null,
   });
@@ -92,6 +92,16 @@ test('pages cover every match once, and the first page has every type', async ({
   expect(titles.sort()).toEqual([...taskTitles, 'Change the auditor']);
   expect(await searchTitles(org.member, 'audit', { entity_type: 'decision' })).toEqual([
     'Change the auditor',
+  ]);
+});
+
+test('a deletion between two pages skips no match', async ({ org }) => {
+  await createTasks(org, ['Audit', 'Audit IT', 'Audit sales']);
+  const firstPage = await searchRecords(org.member, 'audit', { limit: 1 });
+  await org.leader.deleteRecord('task', firstPage.items[0].id);
+  expect(await searchTitles(org.member, 'audit', { cursor: firstPage.next_cursor })).toEqual([
+    'Audit IT',
+    'Audit sales',
   ]);
 });
 
