@@ -2,6 +2,7 @@ import { type Initiative, OPEN_ISSUE_STATUSES, type WidgetScope } from '@through
 import { summarizeWork, type WorkSummary } from '@throughline/domain/widgets';
 import type { ReactNode } from 'react';
 import { useTable } from '../../hooks/useEntities';
+import { useNow } from '../../hooks/useNow';
 import { useReport, useScope } from '../../hooks/useQueries';
 import { useCurrentDate, useCurrentMember } from '../../hooks/useSession';
 import { WIDGET_KIND_DETAILS, WIDGET_SCOPE_LABELS } from './widgetKinds';
@@ -32,7 +33,8 @@ function OwnFigures({ kind }: WorkWidgetProps): ReactNode {
 }
 
 function ReportedFigures({ kind, initiative }: WorkWidgetProps): ReactNode {
-  const params = { initiative_id: initiative?.id };
+  // The task list uses the device's date. Sending the date itself would invalidate the offline cache at midnight.
+  const params = { initiative_id: initiative?.id, utc_offset_minutes: -useNow().getTimezoneOffset() };
   const { data, ...status } = useReport<WorkSummary>('/work-summary', params, [
     'task',
     'issue',

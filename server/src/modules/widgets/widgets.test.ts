@@ -93,3 +93,16 @@ test('the work summary covers one initiative, or the organisation without the ta
     open_issue_counts: {},
   });
 });
+
+test('utc_offset_minutes sets the date from which a task is overdue', async ({ org, server }) => {
+  server.clock.setTime('2027-01-07T12:00:00Z');
+  const initiative = await org.leader.createRecord('initiative');
+  await org.leader.createRecord('task', { initiative_id: initiative.id, due: '2027-01-07' });
+  for (const [offsetMinutes, expectedCount] of [
+    [-480, 0],
+    [780, 1],
+  ]) {
+    const { body: summary } = await org.viewer.get(`/work-summary?utc_offset_minutes=${offsetMinutes}`);
+    expect(summary.overdue_task_count).toBe(expectedCount);
+  }
+});
