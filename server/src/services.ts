@@ -1,6 +1,7 @@
 import type { CalendarDate, Clock } from '@throughline/domain/dates';
 import type { Member, Organisation } from '@throughline/domain/entities';
 import type { FastifyBaseLogger } from 'fastify';
+import type { CompiledQuery } from 'kysely';
 import type { Pool } from 'pg';
 import type { Mailer } from './adapters/mailer';
 import type { PushSender } from './adapters/pushSender';
@@ -28,6 +29,8 @@ export interface Services {
 export interface TenantContext {
   services: Services;
   db: Database;
+  /** Sends a statement whose result is not needed, without waiting. Later statements run after it; its failure fails the transaction. */
+  sendStatement(statement: CompiledQuery): void;
   organisation: Pick<Organisation, 'id' | 'name' | 'plan' | 'time_zone' | 'currency'>;
   /** Null in a job. */
   actor: Pick<Member, 'id' | 'role' | 'display_name'> | null;

@@ -4,7 +4,7 @@ import pg from 'pg';
 import { EventBuffer } from '../realtime/EventBuffer';
 import type { MemberContext, Services, TenantContext } from '../services';
 import { getZonedDate } from '../timeZones';
-import { createTransactionDatabase } from './connection';
+import { TransactionConnection } from './TransactionConnection';
 
 /**
  * The organisation lock of a transaction: `none` for a read, `shared` for a write inside one aggregate,
@@ -20,12 +20,8 @@ async function runTenantTransaction<Result>(
   run: (context: TenantContext) => Promise<Result>,
 ): Promise<Result> {
   const client = await services.pool.connect();
-  let isOpen = true;
   // Planning dominates the short statements of a write. A read needs the plan for its own filter values.
-  const db = createTransactionDatabase(client, {
-    isOpen: () => isOpen,
-    preparesStatements: lockMode !== 'none',
-  });
+  const connection = new TransactionConnection(client, lockMode !== 'none');
   try {
     // One round trip. A multi-statement query takes no parameters, so the callers escape the arguments.
     const results = (await client.query(
@@ -35,15 +31,13 @@ async function runTenantTransaction<Result>(
     if (!tenant) throw new DomainError('no_membership', 'the account has no active membership');
     const events = new EventBuffer(tenant.organisation.id);
     const currentDate = getZonedDate(services.clock.now(), tenant.organisation.time_zone);
-    const result = await run({ ...tenant, services, db, currentDate, events }).finally(() => {
-      isOpen = false;
-    });
-    await client.query('commit');
+    const sendStatement = connection.sendStatement.bind(connection);
+    const result = await run({ ...tenant, services, db: connection.db, sendStatement, currentDate, events });
+    await connection.endTransaction('commit');
     services.publishEvents(events);
     return result;
   } catch (error) {
-    // A rollback fails only on a lost connection, which the pool discards on release.
-    await client.query('rollback').catch(() => {});
+    await connection.endTransaction('rollback');
     throw error;
   } finally {
     client.release();

@@ -50,17 +50,15 @@ export function runWriteTransaction(
         ? [ERROR_STATUS_CODES[result.code], result.toBody()]
         : [options.statusCode, result];
     if (idempotencyKey) {
-      await context.db
-        .insertInto('idempotency_keys')
-        .values({
-          org_id: context.organisation.id,
-          member_id: context.actor.id,
-          key: idempotencyKey,
-          status_code: statusCode,
-          response: JSON.stringify(body),
-          created_at: services.clock.now().toISOString(),
-        })
-        .execute();
+      const insertion = context.db.insertInto('idempotency_keys').values({
+        org_id: context.organisation.id,
+        member_id: context.actor.id,
+        key: idempotencyKey,
+        status_code: statusCode,
+        response: JSON.stringify(body),
+        created_at: services.clock.now().toISOString(),
+      });
+      context.sendStatement(insertion.compile());
     }
     return {
       statusCode,

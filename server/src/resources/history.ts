@@ -32,11 +32,11 @@ function listChanges(
 }
 
 /** Stores one activity event per write that changed a field that users edit. */
-export async function recordActivity(
+export function recordActivity(
   context: MemberContext,
   entityName: EntityName,
   writes: readonly CompletedWrite<AnyEntity>[],
-): Promise<void> {
+): void {
   const { historyTitleField } = getEntityDefinition(entityName);
   if (!historyTitleField) return;
   const now = context.services.clock.now().toISOString();
@@ -60,7 +60,7 @@ export async function recordActivity(
     };
   });
   for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
-    await context.db.insertInto('activity_events').values(batch).execute();
+    context.sendStatement(context.db.insertInto('activity_events').values(batch).compile());
   }
 }
 

@@ -11,21 +11,20 @@ function createLockCall(rootId: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`pg_advisory_xact_lock(hashtextextended(current_setting('app.org_id') || ${rootId}::text, 0))`;
 }
 
-/** Serialises the writes under one aggregate root, such as an initiative or a member, until commit. */
-export async function lockAggregate({ db }: TenantContext, rootId: string): Promise<void> {
-  await sql`select ${createLockCall(sql.val(rootId))}`.execute(db);
+/** Makes the transaction's later statements wait until it holds the lock of one aggregate root, such as an initiative. */
+export function lockAggregate({ db, sendStatement }: TenantContext, rootId: string): void {
+  sendStatement(sql`select ${createLockCall(sql.val(rootId))}`.compile(db));
 }
 
-export async function lockAggregateOfStoredRecord(
-  { db }: TenantContext,
+export function lockAggregateOfStoredRecord(
+  { db, sendStatement }: TenantContext,
   entityName: EntityName,
   id: string,
-): Promise<void> {
+): void {
   const { schema, table } = getEntityDefinition(entityName);
   const rootColumns = ROOT_FIELDS.filter((field) => field in schema.shape).map((field) => sql.ref(field));
-  await sql`select ${createLockCall(sql`coalesce(${sql.join(rootColumns)})`)} from ${sql.table(table)} where id = ${id}`.execute(
-    db,
-  );
+  const lockCall = createLockCall(sql`coalesce(${sql.join(rootColumns)})`);
+  sendStatement(sql`select ${lockCall} from ${sql.table(table)} where id = ${id}`.compile(db));
 }
 
 export function getAggregateRootId(record: FieldValues): string {

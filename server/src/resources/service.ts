@@ -37,6 +37,7 @@ export interface LockedRecord<Name extends EntityName> {
   entityName: Name;
   record: Entity<Name>;
   fieldWrites: FieldWrites;
+  initiativeOwnerId: string | null;
 }
 
 export async function assertWritePermitted(
@@ -60,16 +61,21 @@ export async function lockRecord<Name extends EntityName>(
   entityName: Name,
   id: string,
 ): Promise<LockedRecord<Name>> {
-  await lockAggregateOfStoredRecord(context, entityName, id);
-  const { field_writes: fieldWrites, ...row } = await selectRecords(
+  lockAggregateOfStoredRecord(context, entityName, id);
+  const { schema, table } = getEntityDefinition(entityName);
+  const ownerId =
+    'initiative_id' in schema.shape
+      ? sql`(select owner_id from initiatives where id = ${sql.ref(`${table}.initiative_id`)})`
+      : sql.raw(entityName === 'initiative' ? 'owner_id' : 'null');
+  const { fieldWrites, initiativeOwnerId, ...row } = await selectRecords(
     context,
     entityName,
     sql<boolean>`id = ${id}`,
   )
-    .select('field_writes')
+    .select([sql.ref('field_writes').as('fieldWrites'), ownerId.as('initiativeOwnerId')])
     .executeTakeFirstOrThrow(() => createNotFoundError(entityName, id));
   const [record] = await toEntities(context, entityName, [row]);
-  return { entityName, record: record as Entity<Name>, fieldWrites: fieldWrites as FieldWrites };
+  return { entityName, record, fieldWrites, initiativeOwnerId } as LockedRecord<Name>;
 }
 
 /** `updatedAt` is clamped to the current time, which is never earlier than the record's last change. */
@@ -116,7 +122,7 @@ async function completeWrite(
       .map(([column, amount]) => [column, sql`${sql.ref(column)} + ${amount}`]);
     await updateRows(context, targetName, sql<boolean>`id = ${id}`, Object.fromEntries(increments));
   }
-  await recordActivity(context, entityName, [write]);
+  recordActivity(context, entityName, [write]);
   await getResource(context.services.resources, entityName).afterWrite?.(context, write);
 }
 
@@ -162,7 +168,7 @@ export async function createRecord<Name extends EntityName>(
     );
     Object.assign(record, getInheritedValues(parent, parentRecord));
   } else {
-    await lockAggregate(context, getAggregateRootId(record));
+    lockAggregate(context, getAggregateRootId(record));
   }
   await assertReferencesExist(context, entityName, parent ? { ...input, [parent.field]: null } : input);
   await assertWritePermitted(context, entityName, 'create', record);
@@ -190,12 +196,17 @@ export async function createRecord<Name extends EntityName>(
  */
 export async function updateFieldPaths<Name extends EntityName>(
   context: MemberContext,
-  { entityName, record: storedRecord, fieldWrites }: LockedRecord<Name>,
+  { entityName, record: storedRecord, fieldWrites, initiativeOwnerId }: LockedRecord<Name>,
   changes: FieldValues,
   input: WriteMetadata & FieldValues,
 ): Promise<Entity<Name> | DomainError> {
   const previous = storedRecord as AnyEntity;
-  await assertWritePermitted(context, entityName, 'update', previous);
+  assertCanWrite<EntityName>(entityName, {
+    actor: context.actor,
+    action: 'update',
+    record: previous,
+    initiativeOwnerId,
+  });
   const write = createFieldWrite(context, previous, input.updated_at);
   const resolution = resolveFieldConflicts({
     record: previous,
@@ -270,8 +281,8 @@ export async function deleteRecord(
   entityName: EntityName,
   id: string,
 ): Promise<void> {
-  const { record } = await lockRecord(context, entityName, id);
-  await assertWritePermitted(context, entityName, 'delete', record);
+  const { record, initiativeOwnerId } = await lockRecord(context, entityName, id);
+  assertCanWrite(entityName, { actor: context.actor, action: 'delete', record, initiativeOwnerId });
   await getResource(context.services.resources, entityName).beforeDelete?.(context, record);
   await releaseReferences(context, entityName, record);
   await deleteRows(context, entityName, sql<boolean>`id = ${id}`);

@@ -54,7 +54,9 @@ export const taskResource: Resource<'task'> = {
       previous &&
       current &&
       isTaskOverdue(previous, context.currentDate) !== isTaskOverdue(current, context.currentDate);
-    if (isOverdueChanged) await updateRows(context, 'initiative', { id: task.initiative_id }, {});
+    if (isOverdueChanged && !context.events.findPayload('initiative.changed', task.initiative_id)) {
+      await updateRows(context, 'initiative', { id: task.initiative_id }, {});
+    }
     if (current && hasChanged('assignee_id')) {
       await createNotifications(context, [
         {
