@@ -9,7 +9,7 @@ export type IssueSeverity = (typeof ISSUE_SEVERITIES)[number];
 export const ISSUE_STATUSES = ['open', 'in_progress', 'resolved', 'closed'] as const;
 export type IssueStatus = (typeof ISSUE_STATUSES)[number];
 export const OPEN_ISSUE_STATUSES: readonly IssueStatus[] = ['open', 'in_progress'];
-export const POST_KINDS = ['message', 'status_update'] as const;
+const POST_KINDS = ['message', 'status_update'] as const;
 export const COMMENT_TARGET_TYPES = ['post', 'task', 'issue', 'decision'] as const;
 export type CommentTargetType = (typeof COMMENT_TARGET_TYPES)[number];
 

@@ -28,6 +28,7 @@ export const activityEventDefinition = defineEntity({
     entity_id: createOneOfFilter(idSchema),
     initiative_id: createOneOfFilter(idSchema),
     task_id: createOneOfFilter(idSchema),
+    member_id: createOneOfFilter(idSchema),
     created_since: createFieldFilter('created_at', '>=', timestampSchema),
   },
   sortDirection: 'desc',

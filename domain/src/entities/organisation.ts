@@ -8,8 +8,8 @@ export const ROLES = ['viewer', 'member', 'leader', 'admin'] as const;
 export type Role = (typeof ROLES)[number];
 export const PLANS = ['full', 'limited'] as const;
 export type Plan = (typeof PLANS)[number];
-export const CUSTOM_FIELD_TYPES = ['text', 'number', 'date', 'choice'] as const;
-export const CUSTOM_FIELD_ENTITIES = ['initiative', 'task'] as const;
+const CUSTOM_FIELD_TYPES = ['text', 'number', 'date', 'choice'] as const;
+const CUSTOM_FIELD_ENTITIES = ['initiative', 'task'] as const;
 
 function isTimeZone(timeZone: string): boolean {
   try {

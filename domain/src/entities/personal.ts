@@ -7,7 +7,7 @@ export const WIDGET_KINDS = ['kpi_tile', 'trend', 'task_counts', 'overdue', 'ope
 export type WidgetKind = (typeof WIDGET_KINDS)[number];
 export const WIDGET_SCOPES = ['member', 'initiative', 'organisation'] as const;
 export type WidgetScope = (typeof WIDGET_SCOPES)[number];
-export const NOTIFICATION_KINDS = ['assigned', 'mentioned', 'due_soon', 'issue_changed', 'comment'] as const;
+const NOTIFICATION_KINDS = ['assigned', 'mentioned', 'due_soon', 'issue_changed', 'comment'] as const;
 export const NOTIFICATION_TARGET_TYPES = ['task', 'issue', 'post', 'initiative', 'decision'] as const;
 
 export const widgetDefinition = defineEntity({

@@ -4,6 +4,7 @@ import type { AnyEntity, Entity, EntityName, FieldValues, Filter } from '@throug
 import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectTables } from '../store/selectors';
+import type { Command } from '../sync/commands';
 import {
   createListComparator,
   createScopePredicate,
@@ -28,6 +29,14 @@ export interface Scope<Record> extends QueryStatus {
   loadNextPage(): void;
 }
 
+/** The server holds nothing under a record whose create is still queued, so such a scope is complete without a load. */
+function isUnderQueuedRecord(query: Query, commands: readonly Command[]): boolean {
+  const filterValues = 'filter' in query ? Object.values(query.filter) : [];
+  return commands.some(
+    ({ kind, recordId }) => kind === 'create' && filterValues.some((value) => String(value) === recordId),
+  );
+}
+
 /** While the screen is focused, the query loads and is refetched on reconnect, date change and polling. */
 function useQuery<Kind extends Query>(inlineQuery: Kind): QueryStatus & { query: Kind; key: string } {
   const { queries } = useSession();
@@ -35,7 +44,9 @@ function useQuery<Kind extends Query>(inlineQuery: Kind): QueryStatus & { query:
   const query = useMemo(() => JSON.parse(serializedQuery) as Kind, [serializedQuery]);
   const key = getQueryKey(query);
   useFocusEffect(useCallback(() => queries.subscribeToQuery(query), [queries, query]));
-  const hasResult = useAppSelector((state) => key in state.queries.results);
+  const hasResult = useAppSelector(
+    (state) => key in state.queries.results || isUnderQueuedRecord(query, state.queue.pending),
+  );
   const errorMessage = useAppSelector((state) => (hasResult ? undefined : state.queries.errorMessages[key]));
   return { query, key, errorMessage, isLoading: !hasResult && !errorMessage };
 }

@@ -83,7 +83,12 @@ export function createCommand(context: SessionContext, input: CommandInput, sequ
     (queued) =>
       (queued.kind === 'create' && requiredIds.includes(queued.recordId)) ||
       (queued.kind === 'add_checklist_item' && queued.itemId === input.itemId) ||
-      dependsOnCommand?.(draftBefore, write, queued),
+      dependsOnCommand?.(
+        draftBefore,
+        write,
+        queued,
+        state.entities.tables[queued.entityName].entities[queued.recordId],
+      ),
   );
   return {
     ...command,

@@ -5,6 +5,7 @@ import type { Config } from '../config';
 import type { Database } from '../database/connection';
 import { verifyAccessToken } from '../http/authentication';
 import { toDomainError } from '../http/errorHandler';
+import { assertActiveSession } from '../modules/auth/tokens';
 import { type EventBuffer, getMemberRoom, getOrganisationRoom } from './EventBuffer';
 import { createRelay } from './relayAdapter';
 
@@ -30,6 +31,7 @@ export function attachSocketServer(app: FastifyInstance, config: Config): (event
 
   async function authenticateSocket(socket: Socket): Promise<void> {
     const claims = verifyAccessToken(app, String(socket.handshake.auth.token));
+    await assertActiveSession(app.services.ownerDb, claims);
     socket.data = { claims, member: await getActiveMember(app.services.ownerDb, claims.sub) };
   }
 
@@ -45,7 +47,7 @@ export function attachSocketServer(app: FastifyInstance, config: Config): (event
     const expiryTimer = setTimeout(() => socket.disconnect(true), claims.exp * 1000 - Date.now());
     socket.on('disconnect', () => clearTimeout(expiryTimer));
     // A deactivation between the handshake and the join found no socket in the member's room.
-    getActiveMember(app.services.ownerDb, claims.sub).catch(() => socket.disconnect(true));
+    authenticateSocket(socket).catch(() => socket.disconnect(true));
   });
 
   app.addHook('onReady', () => relay.listening);

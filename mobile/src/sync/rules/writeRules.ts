@@ -1,4 +1,4 @@
-import type { Entity, EntityName } from '@throughline/domain/entities';
+import type { AnyEntity, Entity, EntityName } from '@throughline/domain/entities';
 import type { Command } from '../commands';
 import type { TableDraft } from '../TableDraft';
 
@@ -16,8 +16,16 @@ export interface LocalWrite<Record> {
 export interface RecordRules<Record> {
   /** Throws a DomainError for a write that the server would refuse. `draft` holds the tables before the write. */
   validateWrite?(draft: TableDraft, write: LocalWrite<Record>): void;
-  /** Whether a refusal of the earlier `queuedCommand` also refuses this write. Creates of referenced records always do. */
-  dependsOnCommand?(draft: TableDraft, write: LocalWrite<Record>, queuedCommand: Command): boolean;
+  /**
+   * Whether a refusal of the earlier `queuedCommand` also refuses this write. Creates of referenced records always do.
+   * `confirmedRecord` is the record of `queuedCommand` without any queued write.
+   */
+  dependsOnCommand?(
+    draft: TableDraft,
+    write: LocalWrite<Record>,
+    queuedCommand: Command,
+    confirmedRecord: AnyEntity | undefined,
+  ): boolean;
   /** Returns the values that the server is expected to set. */
   deriveFields?(draft: TableDraft, write: Omit<LocalWrite<Record>, 'current'>): Partial<Record>;
   /** Applies the expected changes to other records. Counters are generic. */

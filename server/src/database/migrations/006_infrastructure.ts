@@ -37,6 +37,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on activity_events (org_id, entity_id, created_at, id);
     create index on activity_events (org_id, initiative_id, created_at, id);
     create index on activity_events (org_id, task_id, created_at, id) where task_id is not null;
+    create index on activity_events (org_id, member_id, created_at, id) where entity_type = 'timesheet_submission';
     create index on overwrite_notices (org_id, member_id);
 
     create table idempotency_keys (
