@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { createJsonTextSchema } from './jsonText';
+import { normalizeText } from './text';
 
 export type ImportEntityName = 'task' | 'initiative';
+
+/** Removes case, accents, spaces and punctuation, but not a symbol that changes the meaning, as in `Task #`. */
+export function toMatchKey(text: string): string {
+  return normalizeText(text.normalize('NFKC')).replace(/[^\p{L}\p{M}\p{N}\p{Sc}#%+]/gu, '') || text;
+}
 
 const dateOrderSchema = z.enum(['dmy', 'mdy']);
 export type DateOrder = z.infer<typeof dateOrderSchema>;
@@ -29,6 +35,7 @@ const importProblemSchema = z.strictObject({
     'ambiguous_date_order',
     'ambiguous_decimal_separator',
     'invalid_encoding',
+    'invalid_file',
     'invalid_value',
     'malformed_row',
     'missing_column',

@@ -66,12 +66,9 @@ export function useImport(initiativeId: string | undefined): ImportFlow {
   }
 
   async function loadPreview(file: LocalFile, answers: ImportAnswers): Promise<void> {
-    setState({
-      step: 'preview',
-      file,
-      answers,
-      result: await uploadFile(file, { ...answers, dry_run: true }),
-    });
+    const result = await uploadFile(file, { ...answers, dry_run: true });
+    const errorMessage = result.errors.find(({ code }) => code === 'invalid_file')?.message;
+    setState(errorMessage ? { step: 'select', errorMessage } : { step: 'preview', file, answers, result });
   }
 
   function rejectFile(error: unknown): void {

@@ -4,10 +4,11 @@ import type { DateOrder } from '@throughline/domain/imports';
 import { COUNT_LIMITS } from '@throughline/domain/limits';
 import { compact, isNotNil, uniq } from 'es-toolkit';
 import type { CellReader } from './importField';
-import { toMatchKey } from './matching';
+import { createMatcher } from './matching';
 import { quoteCell } from './ProblemLog';
 import { readDate } from './readDate';
 import type { Cell } from './sheet';
+import { COMPLETION_WORDS } from './vocabulary';
 
 export const DATE_ORDERS: readonly DateOrder[] = ['dmy', 'mdy'];
 export const DECIMAL_SEPARATORS: readonly DecimalSeparator[] = ['.', ','];
@@ -16,20 +17,7 @@ const MAX_NUMBER_LENGTH = 400;
 const PLACEHOLDER_PATTERN = /^([-–—?]+|#?n\/?a|none|null|tb[acd]|unassigned)$/i;
 /** No locale writes the month first with dots. */
 const DOTTED_DATE_PATTERN = /^\D*\d{1,2}\. ?\d{1,2}\./;
-const AFFIRMATIVE_WORDS = new Set([
-  'yes',
-  'y',
-  'true',
-  'x',
-  '1',
-  '100',
-  'done',
-  'ja',
-  'wahr',
-  'oui',
-  'vrai',
-  '✓',
-]);
+export const HOUR_UNIT_PATTERN = /(?<=\d)\s?(h|hrs?|hours?|std\.?)$/i;
 
 /** Tests for what people type into a cell that has no value. */
 export function isPlaceholder(cell: Cell): boolean {
@@ -82,23 +70,33 @@ export function createDurationReader(minutesPerUnit: number): CellReader {
   return {
     convention: 'decimalSeparator',
     readCell(cell, context) {
-      const text = String(cell);
-      if (!/[:hm]/i.test(text) || text.length > MAX_NUMBER_LENGTH) {
-        const unitCount = numberReader.readCell(cell, context);
-        return unitCount && toHours(unitCount * minutesPerUnit);
+      const quantity = typeof cell === 'number' ? cell : cell.replace(HOUR_UNIT_PATTERN, '');
+      if (typeof quantity === 'number' || !/[:hm]/i.test(quantity) || quantity.length > MAX_NUMBER_LENGTH) {
+        const unitCount = numberReader.readCell(quantity, context);
+        return unitCount && quantity === cell ? toHours(unitCount * minutesPerUnit) : unitCount;
       }
-      const minutes = parseDurationMinutes(text);
+      const minutes = parseDurationMinutes(quantity);
       if (minutes.isValid) return toHours(minutes.value);
       return context.addError('invalid_value', `${quoteCell(cell)} is not a duration. ${minutes.message}.`);
     },
   };
 }
 
-/** True for a tick, a yes or a completion date. */
+const matchCompletion = createMatcher([true, false], (isDone) => COMPLETION_WORDS[isDone ? 'done' : 'open']);
+
+/** True for a tick, a yes, a completion date, 100%, or 1, which is how a workbook stores 100%. */
 export const completionReader: CellReader = {
-  readCell: (cell) =>
-    AFFIRMATIVE_WORDS.has(toMatchKey(String(cell))) ||
-    DATE_ORDERS.some((order) => readDate(String(cell), order)),
+  readCell(cell, { addWarning }) {
+    const text = String(cell);
+    if (isPlaceholder(cell)) return false;
+    if (DATE_ORDERS.some((order) => readDate(text, order))) return true;
+    const share = readNumber(text.replace(',', '.'), '.');
+    if (share !== null) return share === 100 || (share === 1 && !text.includes('%'));
+    return (
+      matchCompletion(text)[0] ??
+      addWarning('unknown_value', `${quoteCell(cell)} is neither yes nor no, and is ignored.`)
+    );
+  },
 };
 
 /** Reads lines such as `[x] Sign`, as exported, or plain items separated by line breaks or semicolons. */

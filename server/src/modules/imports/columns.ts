@@ -1,9 +1,8 @@
 import { createValidationError } from '@throughline/domain/errors';
-import type { ImportColumn, ImportOptions } from '@throughline/domain/imports';
+import { type ImportColumn, type ImportOptions, toMatchKey } from '@throughline/domain/imports';
 import { compact, uniq } from 'es-toolkit';
 import type { Table } from './header';
 import type { ImportField } from './importField';
-import { toMatchKey } from './matching';
 import { getCellExcerpt } from './ProblemLog';
 import { type Cell, isFilled } from './sheet';
 
@@ -18,7 +17,7 @@ function toHeaderKey(cell: Cell): string {
 }
 
 /** Returns the field of each header cell. `overrides` come first, then labels, then aliases; a field is used once. */
-export function matchHeader(
+function matchHeader(
   cells: readonly Cell[],
   fields: readonly ImportField[],
   overrides: ColumnMapping = {},
@@ -43,6 +42,11 @@ export function matchHeader(
     mappedFields.add(field);
   }
   return mapping;
+}
+
+/** Counts the cells that name a field. `completed` is excluded, because its names are also common statuses. */
+export function countFieldNames(cells: readonly Cell[], fields: readonly ImportField[]): number {
+  return matchHeader(cells, fields).filter((field) => field && field !== 'completed').length;
 }
 
 function assertValidMapping(fields: readonly ImportField[], overrides: ColumnMapping): void {

@@ -1,6 +1,6 @@
 import type { ImportColumn, ImportOptions } from '@throughline/domain/imports';
 import { isString } from 'es-toolkit';
-import { DATE_ORDERS, DECIMAL_SEPARATORS, readNumber } from './cellReaders';
+import { DATE_ORDERS, DECIMAL_SEPARATORS, HOUR_UNIT_PATTERN, readNumber } from './cellReaders';
 import type { Conventions, ImportField } from './importField';
 import { readDate } from './readDate';
 import type { SheetRow } from './sheet';
@@ -36,7 +36,10 @@ export function resolveConventions(
     ...column,
     dateOrder,
     decimalSeparator:
-      inferConvention(listTexts(column, 'decimalSeparator'), DECIMAL_SEPARATORS, readNumber) ??
-      options.decimal_separator,
+      inferConvention(
+        listTexts(column, 'decimalSeparator').map((text) => text.replace(HOUR_UNIT_PATTERN, '')),
+        DECIMAL_SEPARATORS,
+        readNumber,
+      ) ?? options.decimal_separator,
   }));
 }

@@ -57,26 +57,59 @@ describe('spellings of one file', () => {
     '02/Mar/27 3:45 PM',
     'Tuesday, March 2nd, 2027',
     'Tue 02/03/27',
+    'mar. 02/03/27',
     '2. März 2027',
     '02. Mrz 27',
   ])('the date %s is 2 March 2027 in New York', (text) => {
     expect(readDate(text, 'dmy', 'America/New_York')).toBe('2027-03-02');
   });
 
-  test.for(['2027-02-30', 'March 2027', 'week 12 March 2027', '2027', '1/2/3', '31/12/9999'])(
-    '%s is no date',
-    (text) => {
-      expect(readDate(text, 'dmy')).toBeNull();
-    },
-  );
+  test.for([
+    '2027-02-30',
+    'March 2027',
+    'week 12 March 2027',
+    '3-5 March 2027',
+    '2027',
+    '1/2/3',
+    '31/12/9999',
+  ])('%s is no date', (text) => {
+    expect(readDate(text, 'dmy')).toBeNull();
+  });
 
   test.for(['-30,75', '30,75-', '(30,75)', '-3,075E+01'])('the number %s is -30.75', (text) => {
     expect(readNumber(text, ',')).toBe(-30.75);
   });
 
-  test('a ruled line and a repeated header are not records', async ({ org }) => {
-    const { values } = await previewFile(org, 'Title,Notes\n---,---\nA,\nTitle,Notes\nB,');
+  test('a ruled line, a subtotal and a repeated header are not records', async ({ org }) => {
+    const { values } = await previewFile(org, 'Title,Notes\n---,---\nA,\nSubtotal,5\nTitle,Notes\nB,');
     expect(values.map(({ title }) => title)).toEqual(['A', 'B']);
+  });
+
+  test('a symbol distinguishes a column from the field of the same name', async ({ org }) => {
+    const { values } = await previewFile(org, 'Task #,Task,Effort %,Effort\n1,Sign,50,8');
+    expect(values).toMatchObject([{ title: 'Sign', estimate_hours: 8 }]);
+  });
+
+  test('a row with the values Task and Done is not the header', async ({ org }) => {
+    const { columns } = await previewFile(org, 'What,Type,Status\nSign,Task,Done\nFile,Bug,Open');
+    expect(columns.map(({ name }) => name)).toEqual(['What', 'Type', 'Status']);
+  });
+
+  test('hours with a unit follow the separators of their column', async ({ org }) => {
+    const content = 'Title,Work\nA,"1,200 hrs"';
+    expect(listLocations((await previewFile(org, content)).errors)).toEqual([
+      [2, 'Work', 'ambiguous_decimal_separator'],
+    ]);
+    const { values } = await previewFile(org, `${content}\nB,7.5 hrs`);
+    expect(values.map((task) => task.estimate_hours)).toEqual([1200, 7.5]);
+  });
+
+  test('a task is complete at 100% or a yes, and an unknown answer is a warning', async ({ org }) => {
+    const doneCells = ['100,0%', '1', 'Completed', '✔'];
+    const rows = [...doneCells, '1%', '10.0%', 'no', 'partly'].map((cell) => `${cell};${cell}`);
+    const { values, warnings } = await previewFile(org, ['Title;% Complete', ...rows].join('\n'));
+    expect(values.filter(({ status }) => status === 'done').map(({ title }) => title)).toEqual(doneCells);
+    expect(listLocations(warnings)).toEqual([[9, '% Complete', 'unknown_value']]);
   });
 
   test('a single column keeps its commas', async ({ org }) => {
@@ -170,12 +203,19 @@ describe('text that cannot be trusted', () => {
     ]);
   });
 
+  test('row numbers count empty rows, and not the line breaks in a cell', async ({ org }) => {
+    const { errors } = await previewFile(org, `Title,Notes\n${'A,"b\nc"\n\n'.repeat(150)}"Open,d`);
+    expect(listLocations(errors)).toEqual([[302, null, 'malformed_row']]);
+  });
+
   test.for([
     ['empty', '\n\n', /empty/],
     ['XLS', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old or protected/],
     ['truncated XLSX', createXlsx({ Plan: createRowsXml([['Title']]) }).subarray(0, 200), /damaged/],
-  ] as const)('a file that is %s is refused with the cause', async ([, content, message], { org }) => {
-    expect((await previewFile(org, content)).field_errors.file).toMatch(message);
+  ] as const)('a file that is %s is an error with the cause', async ([, content, message], { org }) => {
+    expect((await previewFile(org, content)).errors).toEqual([
+      { row_number: 1, column_name: null, code: 'invalid_file', message: expect.stringMatching(message) },
+    ]);
   });
 });
 
@@ -213,6 +253,7 @@ describe('limits', () => {
 
   test.for([
     ['a file over 5 MB', () => Buffer.alloc(5 * 2 ** 20 + 1, 'a')],
+    ['5,000 rows of 1,000 columns', () => `Title${','.repeat(999)}\n`.repeat(5000)],
     ['a row of 100,000 columns', () => `Title${','.repeat(100_000)}\na`],
     [
       'an XLSX that expands past its declared size',
@@ -234,7 +275,7 @@ describe('limits', () => {
     'the XLSX row number %s is refused',
     async (rowNumber, { org }) => {
       const result = await previewFile(org, createXlsx({ Plan: `<row r="${rowNumber}"/>` }));
-      expect(result.field_errors.file).toMatch(/damaged/);
+      expect(result.errors).toMatchObject([{ code: 'invalid_file' }]);
     },
   );
 });

@@ -24,7 +24,10 @@ import { COLUMN_ALIASES, INITIATIVE_STATUS_ALIASES } from './vocabulary';
 async function listInitiativeFields(context: MemberContext): Promise<ImportField[]> {
   const aliases = COLUMN_ALIASES;
   const { currency } = context.organisation;
-  const budgetAliases = [`budget ${currency}`, `budget in ${currency}`, ...aliases.budget];
+  const symbol = (0)
+    .toLocaleString('en', { style: 'currency', currency, currencyDisplay: 'narrowSymbol' })
+    .replace(/[\d.]/g, '');
+  const budgetAliases = [`budget ${symbol}`, `budget in ${currency}`, ...aliases.budget];
   const statusReader = createStatusReader(INITIATIVE_STATUS_LABELS, INITIATIVE_STATUS_ALIASES, 'draft');
   const ownerReader = createMemberReader(await findRecords(context, 'member', {}), {
     minimumRole: 'leader',
@@ -49,7 +52,7 @@ async function listInitiativeFields(context: MemberContext): Promise<ImportField
       isRequired: true,
     },
     { field: 'end_date', label: 'End date', aliases: aliases.endDate, reader: dateReader, isRequired: true },
-    { field: 'budget', label: 'Budget', aliases: budgetAliases, reader: numberReader },
+    { field: 'budget', label: `Budget (${currency})`, aliases: budgetAliases, reader: numberReader },
     ...(await findVisibleCustomFields(context, 'initiative')).map(toImportField),
   ];
 }

@@ -1,19 +1,15 @@
 import type { Member, OrgUnit } from '@throughline/domain/entities';
+import { toMatchKey } from '@throughline/domain/imports';
 import { flattenUnitTree } from '@throughline/domain/orgUnits';
-import { normalizeText } from '@throughline/domain/text';
 
 /** Returns the items that a text names. Several items mean that the text is ambiguous. */
 export type Matcher<Item> = (text: string) => Item[];
 
-/** Reduces a name to its letters and digits, without case or accents. */
-export function toMatchKey(text: string): string {
-  return normalizeText(text.normalize('NFKC')).replace(/[^\p{L}\p{M}\p{N}]/gu, '') || text;
-}
-
-/** An exact name takes precedence over one that differs in case, accents or punctuation. */
+/** An exact name takes precedence over one that is equal only after `normalizeName`. */
 export function createMatcher<Item>(
   items: readonly Item[],
   listNames: (item: Item) => readonly string[],
+  normalizeName = toMatchKey,
 ): Matcher<Item> {
   const createIndex = (getKey: (name: string) => string): Map<string, Set<Item>> => {
     const index = new Map<string, Set<Item>>();
@@ -22,8 +18,8 @@ export function createMatcher<Item>(
     }
     return index;
   };
-  const [exactIndex, normalizedIndex] = [createIndex(String), createIndex(toMatchKey)];
-  return (text) => [...(exactIndex.get(text) ?? normalizedIndex.get(toMatchKey(text)) ?? [])];
+  const [exactIndex, normalizedIndex] = [createIndex(String), createIndex(normalizeName)];
+  return (text) => [...(exactIndex.get(text) ?? normalizedIndex.get(normalizeName(text)) ?? [])];
 }
 
 /** Matches `ada@example.com`, `Ada King <ada@example.com>`, `Ada King` and `King, Ada`. */

@@ -13,7 +13,7 @@ import { type Cell, isFilled, type SheetRow } from './sheet';
 const ROW_BATCH_SIZE = 500;
 /** The replacement character, NUL, a C1 control, or UTF-8 that was read as Windows-1252. */
 const GARBLED_TEXT_PATTERN = /[\ufffd\0\u0080-\u009f]|Ã[¡-¿ŸœƒŒ‰]|â€/;
-const TOTAL_LABEL_PATTERN = /^((grand )?totals?|sum|summe|gesamt)\s?:?$/i;
+const TOTAL_LABEL_PATTERN = /^((grand |sub-?)?totals?|sum|(zwischen)?summe|gesamt)\s?:?$/i;
 
 interface ParseOptions<Column = MappedColumn> {
   table: Table;
@@ -61,12 +61,9 @@ function isSeparatorRow({ cells }: SheetRow, header: SheetRow): boolean {
 
 /** A row that holds a label such as "Total" and otherwise only numbers. */
 function isTotalRow({ cells }: SheetRow): boolean {
-  const [label = '', ...values] = cells.filter(isFilled).map(String);
-  return (
-    TOTAL_LABEL_PATTERN.test(label) &&
-    values.length > 0 &&
-    values.every((value) => /^-?[\d\s.,:'\p{Sc}]+$/u.test(value))
-  );
+  if (!TOTAL_LABEL_PATTERN.test(String(cells.find(isFilled)))) return false;
+  const values = cells.filter(isFilled).slice(1).map(String);
+  return values.length > 0 && values.every((value) => /^-?[\d\s.,:'\p{Sc}]+$/u.test(value));
 }
 
 /** Returns the create input of a row, or undefined after reporting its errors. */
@@ -117,12 +114,9 @@ export async function parseRows(parseOptions: ParseOptions): Promise<ParsedRow[]
   const parsedRows: ParsedRow[] = [];
   for (const batch of chunk(rows, ROW_BATCH_SIZE)) {
     for (const row of batch) {
-      const input =
-        row === rows.at(-1) && isTotalRow(row)
-          ? log
-              .createReporter(row.rowNumber)
-              .addWarning('ignored_row', 'This row is a total and is left out.')
-          : parseRow(row, { ...parseOptions, columns });
+      const input = isTotalRow(row)
+        ? log.createReporter(row.rowNumber).addWarning('ignored_row', 'This row is a total and is left out.')
+        : parseRow(row, { ...parseOptions, columns });
       if (input) parsedRows.push({ rowNumber: row.rowNumber, input });
     }
     await setImmediate();

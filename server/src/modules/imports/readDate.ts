@@ -1,10 +1,9 @@
 import { addDays, type CalendarDate } from '@throughline/domain/dates';
 import { dateSchema } from '@throughline/domain/fields';
-import type { DateOrder } from '@throughline/domain/imports';
+import { type DateOrder, toMatchKey } from '@throughline/domain/imports';
 import { normalizeText } from '@throughline/domain/text';
 import { once, range } from 'es-toolkit';
 import { getZonedDate } from '../../timeZones';
-import { toMatchKey } from './matching';
 
 const LOCALES = ['en-US', 'en-GB', 'de', 'fr', 'es', 'it', 'nl', 'pt'];
 const FILLER_WORDS = ['st', 'nd', 'rd', 'th', 'of', 'er', 'de'];
@@ -41,7 +40,8 @@ function splitDate(text: string, order: DateOrder): (string | undefined)[] {
   const isYearFirst = first?.length === 4;
   const month = months.findLast(Boolean)?.toString();
   if (numbers.length === 2) return isYearFirst ? [first, month, second] : [second, month, first];
-  if (numbers.length !== 3) return [];
+  // `3-5 March 2027` is a range, whereas the word in `mar. 02/03/27` is a weekday.
+  if (numbers.length !== 3 || (month && !/\d([-/.])\d+\1\d/.test(text))) return [];
   if (isYearFirst) return numbers;
   return order === 'dmy' ? [third, second, first] : [third, first, second];
 }

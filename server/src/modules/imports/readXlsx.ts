@@ -1,13 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { formatHours } from '@throughline/domain/durations';
-import { DomainError } from '@throughline/domain/errors';
 import { sumBy } from 'es-toolkit';
 import type { CellValue } from 'read-excel-file/universal';
 import { Parser } from 'saxen';
-import { type Cell, createFileError, createOversizeError, type Sheet, toSheetRows } from './sheet';
+import { assertCellCount, type Cell, createOversizeError, type Sheet, toSheetRows } from './sheet';
 
 const MAX_EXPANDED_BYTES = 32 * 1024 * 1024;
-const MAX_CELL_COUNT = 2_000_000;
 const MAX_ROW_NUMBER = 1_048_576;
 /** Deflate expands at most 1,032 times, so one chunk yields at most 4 MB. */
 const INPUT_CHUNK_BYTES = 4096;
@@ -81,7 +79,7 @@ function toCell(value: CellValue | null): Cell {
   return formatHours((value.getTime() - epoch) / MILLISECONDS_PER_HOUR);
 }
 
-async function parseWorkbook(file: Buffer): Promise<Sheet[]> {
+export async function readXlsxSheets(file: Buffer): Promise<Sheet[]> {
   const parts = await extractXmlParts(file);
   let cellCount = 0;
   for (const [path, part] of parts) {
@@ -91,9 +89,7 @@ async function parseWorkbook(file: Buffer): Promise<Sheet[]> {
     cellCount += countGridCells(xml);
     parts.set(path, Buffer.from(xml));
   }
-  if (cellCount > MAX_CELL_COUNT) {
-    throw createOversizeError(`the XLSX file spans ${cellCount} cells, over the limit of ${MAX_CELL_COUNT}`);
-  }
+  assertCellCount(cellCount);
 
   const { zipSync } = await import('fflate');
   const { default: readWorkbook } = await import('read-excel-file/universal');
@@ -106,11 +102,4 @@ async function parseWorkbook(file: Buffer): Promise<Sheet[]> {
     ),
   );
   return sheets.map(({ sheet, data }) => ({ name: sheet, rows: toSheetRows(data, toCell) }));
-}
-
-export function readXlsxSheets(file: Buffer): Promise<Sheet[]> {
-  return parseWorkbook(file).catch((error: unknown) => {
-    if (error instanceof DomainError) throw error;
-    throw createFileError('This file is damaged or is not an Excel workbook. Save it again as XLSX or CSV.');
-  });
 }

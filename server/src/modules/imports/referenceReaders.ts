@@ -1,6 +1,6 @@
 import type { CustomField, Member, Role } from '@throughline/domain/entities';
 import { isEligibleMember } from '@throughline/domain/permissions';
-import { truncateText } from '@throughline/domain/text';
+import { normalizeText, truncateText } from '@throughline/domain/text';
 import { dateReader, isPlaceholder, numberReader, textReader } from './cellReaders';
 import type { CellReader, ImportField } from './importField';
 import { createMatcher, createMemberMatcher, type Matcher } from './matching';
@@ -74,7 +74,12 @@ export function createMemberReader(
 }
 
 function createChoiceReader(options: readonly string[]): CellReader {
-  const matchOption = createMatcher(options, (option) => [option]);
+  // Punctuation is significant, as in `A-` and `<10`.
+  const matchOption = createMatcher(
+    options,
+    (option) => [option],
+    (text) => normalizeText(text).replace(/\s/g, ''),
+  );
   const optionList = truncateText(options.join(', '), MAX_OPTION_LIST_LENGTH);
   return {
     readCell(cell, { addError }) {

@@ -54,7 +54,7 @@ export async function insertRecords(
   for (const batch of chunk(records, WRITE_BATCH_SIZE)) {
     const rows = batch.map((record) => ({ ...record, field_writes: fieldWrites }));
     await insertRows(writeContext, entityName, rows);
-    await recordActivity(
+    recordActivity(
       context,
       entityName,
       batch.map((record) => describeWrite(null, record)),

@@ -76,14 +76,14 @@ describe('task import', () => {
       options: ['Low'],
     });
     const { importTasks } = await createImportTarget(org.leader);
-    const rows = [`${'x'.repeat(121)},-1,,`, ',soon,High,', `A,,low,${'a;'.repeat(101)}`];
+    const rows = [`${'x'.repeat(121)},-1,,`, ',soon,Low-,', `A,,low,${'a;'.repeat(101)}`];
     const { errors } = await importTasks(`Title,Estimate,Custom field (Risk),Checklist\n${rows.join('\n')}`);
     expect(errors.map((error) => `${error.row_number} ${error.column_name}: ${error.message}`)).toEqual([
       '2 Title: Use at most 120 characters.',
       '2 Estimate: An estimate cannot be negative.',
       '3 Title: The title is missing.',
       '3 Estimate: “soon” is not a number.',
-      '3 Custom field (Risk): “High” is not one of the options: Low.',
+      '3 Custom field (Risk): “Low-” is not one of the options: Low.',
       '4 Checklist: Use at most 100 checklist items.',
     ]);
   });
@@ -219,6 +219,18 @@ describe('initiative import', () => {
       decimal_separator: '.',
     });
     expect(listBudgets(answered)).toEqual([480_000]);
+  });
+
+  test('a budget column in another currency, or named like a custom field, is not the budget', async ({
+    org,
+  }) => {
+    const { id } = await org.admin.createRecord('custom_field', {
+      entity: 'initiative',
+      label: 'Budget',
+      type: 'text',
+    });
+    const { columns } = await importInitiatives(org.leader, 'Name,Budget,Budget ($),Budget (€)\nA,1,2,3');
+    expect(columns.map(({ field }) => field)).toEqual(['name', `custom.${id}`, null, 'budget']);
   });
 
   test('matches owners and units, notifies an owner once and skips a repeat', async ({ org }) => {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { ImportOptions, ImportResult } from '@throughline/domain/imports';
-import { compact, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import type { MemberContext } from '../../services';
-import { mapColumns, matchHeader } from './columns';
+import { countFieldNames, mapColumns } from './columns';
 import type { MappedColumn } from './conventions';
 import { findDuplicateRows } from './duplicates';
 import type { Table } from './header';
@@ -14,6 +14,15 @@ import { findOriginalTitles } from './repository';
 
 const MAX_PREVIEW_ROW_COUNT = 100;
 const SAMPLE_CONTEXT_LENGTH = 30;
+const EMPTY_RESULT = {
+  fields: [],
+  columns: [],
+  encoding_sample: null,
+  preview_rows: [],
+  new_count: 0,
+  created_count: 0,
+  skipped_count: 0,
+};
 
 function findEncodingSample({ dataRows }: Table, columns: readonly MappedColumn[]): string | null {
   for (const { cells } of dataRows) {
@@ -35,9 +44,10 @@ export async function importFile(
   const log = new ProblemLog();
   const table = await readTable(file, {
     encoding: options.encoding ?? 'utf-8',
-    scoreHeader: (cells) => compact(matchHeader(cells, fields)).length,
+    scoreHeader: (cells) => countFieldNames(cells, fields),
     log,
   });
+  if (!table) return { ...EMPTY_RESULT, ...log.summary };
   const allColumns = mapColumns(table, fields, options.column_mapping);
   const columns = allColumns.flatMap((column) =>
     fields.filter(({ field }) => field === column.field).map((field) => ({ ...column, ...field })),

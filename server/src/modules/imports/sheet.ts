@@ -1,6 +1,7 @@
-import { createValidationError, DomainError } from '@throughline/domain/errors';
+import { DomainError } from '@throughline/domain/errors';
 
 const MAX_COLUMN_COUNT = 2000;
+const MAX_CELL_COUNT = 2_000_000;
 
 /** Trimmed text, or the value of a numeric XLSX cell, which no separator convention affects. */
 export type Cell = string | number;
@@ -17,28 +18,36 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export function createFileError(userMessage: string): DomainError {
-  return createValidationError({ file: userMessage });
-}
-
 export function createOversizeError(message: string): DomainError {
   return new DomainError('payload_too_large', message, {
     field_errors: { file: 'This file holds too much data. Copy the rows to import into a new file.' },
   });
 }
 
+export function assertCellCount(cellCount: number): void {
+  if (cellCount > MAX_CELL_COUNT)
+    throw createOversizeError(
+      `the file has at least ${cellCount} cells, over the limit of ${MAX_CELL_COUNT}`,
+    );
+}
+
 export function isFilled(cell: Cell | undefined): cell is Cell {
   return cell !== undefined && cell !== '';
 }
 
-export function toSheetRows<Value>(grid: Value[][], toCell: (value: Value) => Cell): SheetRow[] {
+export function toSheetRows<Value>(
+  grid: Value[][],
+  toCell: (value: Value) => Cell,
+  firstRowNumber = 1,
+): SheetRow[] {
   return grid.flatMap((values, index) => {
+    const rowNumber = firstRowNumber + index;
     if (values.length > MAX_COLUMN_COUNT) {
       throw createOversizeError(
-        `row ${index + 1} has ${values.length} columns, over the limit of ${MAX_COLUMN_COUNT}`,
+        `row ${rowNumber} has ${values.length} columns, over the limit of ${MAX_COLUMN_COUNT}`,
       );
     }
     const cells = values.map(toCell);
-    return cells.some(isFilled) ? { rowNumber: index + 1, cells } : [];
+    return cells.some(isFilled) ? { rowNumber, cells } : [];
   });
 }

@@ -122,7 +122,7 @@ function completeTasks(
 
 export async function createTaskImporter(context: MemberContext, initiativeId: string): Promise<Importer> {
   const scope = { initiative_id: initiativeId };
-  await lockAggregate(context, initiativeId);
+  lockAggregate(context, initiativeId);
   const initiative = await getRecord(context, 'initiative', initiativeId);
   await assertWritePermitted(context, 'task', 'create', scope);
 

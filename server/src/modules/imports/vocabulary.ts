@@ -26,7 +26,8 @@ export const COLUMN_ALIASES = splitLists({
   estimate: `estimate, estimate h, estimated hours, estimated time, time estimate, original estimate, effort,
     effort hours, effort h, hours, work, aufwand, aufwand h, aufwand std, schätzung, stunden, estimation,
     estimation h, charge, charge h, heures, estimación, horas`,
-  completed: 'completed at, completed on, completed date, done, complete, due complete, erledigt, terminé',
+  completed: `completed at, completed on, completed date, done, complete, due complete, % complete, % completed,
+    % done, complete %, percent complete, erledigt, terminé`,
   checklist: 'checklist items, checkliste, liste de contrôle',
   milestone: 'meilenstein, jalon, hito',
   orgUnit: `organisational unit, organizational unit, business unit, unit, department, division, team, abteilung,
@@ -35,7 +36,7 @@ export const COLUMN_ALIASES = splitLists({
     fecha de inicio`,
   endDate: `end, ends, finish, finish date, planned end, to, due date, due, deadline, target date, enddatum, ende,
     fin, date de fin, échéance, fecha de fin`,
-  budget: 'total budget, approved budget, planned cost, presupuesto',
+  budget: 'budget, total budget, approved budget, planned cost, presupuesto',
 });
 
 export const TASK_STATUS_ALIASES = splitLists({
@@ -47,6 +48,11 @@ export const TASK_STATUS_ALIASES = splitLists({
     'on hold, waiting, stuck, paused, impeded, blockiert, wartet, bloqué, bloquée, en attente, bloqueado',
   done: `complete, completed, closed, resolved, finished, erledigt, fertig, abgeschlossen, terminé, terminée, fait,
     hecho, completado`,
+});
+
+export const COMPLETION_WORDS = splitLists({
+  done: 'yes, y, true, x, done, complete, completed, ja, wahr, erledigt, oui, vrai, sí, verdadero, ✓, ✔, ✅, ☑',
+  open: 'no, n, false, open, nein, falsch, offen, non, faux, falso, ☐',
 });
 
 export const INITIATIVE_STATUS_ALIASES = splitLists({
