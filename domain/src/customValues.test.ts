@@ -6,6 +6,7 @@ function createField(values: Partial<CustomField>) {
   return {
     id: 'field',
     entity: 'task',
+    label: values.id ?? 'Field',
     type: 'text',
     options: [],
     archived: false,

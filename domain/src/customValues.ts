@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import type { CustomField } from './entities';
-import { createNotFoundError, createValidationError } from './errors';
+import { createNotFoundError, createValidationError, DomainError } from './errors';
 import { amountSchema, type CustomValues, dateSchema, longTextSchema } from './fields';
+import { toMatchKey } from './imports';
 import { assertWithinLimit } from './limits';
 
-export function createCustomValueSchema(
-  field: Pick<CustomField, 'type' | 'options'>,
-): z.ZodType<string | number> {
+function createCustomValueSchema(field: Pick<CustomField, 'type' | 'options'>): z.ZodType<string | number> {
   if (field.type === 'choice') return z.enum(field.options, 'Choose one of the options');
   return { text: longTextSchema, number: amountSchema, date: dateSchema }[field.type];
 }
@@ -35,15 +34,25 @@ export function matchesCustomFilters(
   return fields.every(({ id }) => !filters[id] || values[id] === filters[id]);
 }
 
-/** Checks a new or edited definition against the stored `fields`. Archived fields do not count towards the limit. */
-export function assertValidFieldDefinition(
-  fields: readonly Pick<CustomField, 'id' | 'entity' | 'archived'>[],
-  field: Pick<CustomField, 'id' | 'entity' | 'archived' | 'type' | 'options'>,
-): void {
-  const activeFields = [field, ...fields.filter(({ id }) => id !== field.id)].filter(
-    ({ entity, archived }) => entity === field.entity && !archived,
-  );
-  assertWithinLimit('custom_fields_per_entity', activeFields.length);
+/** Compares labels as an import does, which matches columns by label. */
+function assertUniqueLabel(otherFields: readonly CustomField[], label: string): void {
+  const duplicate = otherFields.find((field) => toMatchKey(field.label) === toMatchKey(label));
+  if (!duplicate) return;
+  throw new DomainError('already_exists', `label "${label}" matches that of custom_field ${duplicate.id}`, {
+    entity_type: 'custom_field',
+    field_errors: { label: 'Another field has this label' },
+  });
+}
+
+/** Checks a new or edited definition against those of the stored `fields` that are not archived. */
+export function assertValidFieldDefinition(fields: readonly CustomField[], field: CustomField): void {
+  if (!field.archived) {
+    const otherFields = fields.filter(
+      ({ id, entity, archived }) => id !== field.id && entity === field.entity && !archived,
+    );
+    assertWithinLimit('custom_fields_per_entity', otherFields.length + 1);
+    assertUniqueLabel(otherFields, field.label);
+  }
   if (field.type !== 'choice') return;
 
   if (field.options.length === 0) throw createValidationError({ options: 'Add at least one option' });

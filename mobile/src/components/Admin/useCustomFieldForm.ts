@@ -1,9 +1,7 @@
 import { type CreateInput, type CustomField, customFieldDefinition } from '@throughline/domain/entities';
 import { createValidationError } from '@throughline/domain/errors';
-import { normalizeText } from '@throughline/domain/text';
 import { difference, dropRightWhile } from 'es-toolkit';
 import { z } from 'zod';
-import { useEntities } from '../../hooks/useEntities';
 import { useZodForm, type ZodForm } from '../../hooks/useZodForm';
 import { useAdminWrites } from './useAdminWrites';
 import { describeFieldUsage } from './useCustomFieldActions';
@@ -21,7 +19,6 @@ const formSchema = z.preprocess(
 
 export function useCustomFieldForm(field: CustomField | undefined): ZodForm<FormValues> {
   const writes = useAdminWrites();
-  const otherFields = useEntities('custom_field').filter(({ id, archived }) => id !== field?.id && !archived);
   return useZodForm({
     schema: formSchema,
     defaultValues: {
@@ -31,12 +28,6 @@ export function useCustomFieldForm(field: CustomField | undefined): ZodForm<Form
       options: field?.type === 'choice' ? field.options : [''],
     },
     async onSubmit(values, changes) {
-      const isLabelTaken = otherFields.some(
-        (other) =>
-          other.entity === values.entity && normalizeText(other.label) === normalizeText(values.label),
-      );
-      if (changes.label && isLabelTaken)
-        throw createValidationError({ label: 'Another field has this label' });
       if (!field) return writes.createRecord('custom_field', values);
       return writes.updateRecord('custom_field', field.id, changes).catch((error: unknown) => {
         const usage = describeFieldUsage(error, field.entity);

@@ -78,3 +78,18 @@ test('the limit of 50 fields applies to creating and restoring', async ({ org: {
   ]);
   expect((await admin.patch(`/custom-fields/${id}`, { archived: false })).body.code).toBe('limit_exceeded');
 });
+
+test('a label is unique among the visible fields of an entity', async ({ org: { admin } }) => {
+  const createField = (values) =>
+    admin.post('/custom-fields', { entity: 'task', type: 'text', label: 'Cost centre', ...values });
+  const archivedField = (await createField({ archived: true })).body;
+  const otherField = (await createField({ label: 'Cost centre %' })).body;
+  for (const entity of ['task', 'initiative']) expect((await createField({ entity })).status).toBe(201);
+  for (const response of [
+    await createField({ label: 'COST-CENTRE' }),
+    await admin.patch(`/custom-fields/${otherField.id}`, { label: 'Cost centre' }),
+    await admin.patch(`/custom-fields/${archivedField.id}`, { archived: false }),
+  ]) {
+    expect(response.body.code).toBe('already_exists');
+  }
+});
