@@ -140,12 +140,14 @@ test('a new organisation goes from the operator command to a leader who uses a c
     .toMatchObject([{ custom: { [field.id]: 'High' } }]);
 });
 
-test('a member resets a forgotten password, then changes their name and password', async ({
+test('a password reset signs out other devices; then the member changes their name and password', async ({
   openApp,
   org,
   smtpServer,
 }) => {
   const { email } = org.member;
+  const otherPage = await openApp(org.member);
+  await expect(getButton(otherPage, 'Your profile')).toBeVisible();
   const page = await openApp(null);
   await page.getByLabel('Work e-mail').fill(email);
   await getButton(page, 'Forgot your password?').click();
@@ -156,6 +158,7 @@ test('a member resets a forgotten password, then changes their name and password
   await expect(page.getByRole('alert')).toHaveText('This code is wrong, expired or already used.');
   await page.getByLabel('Reset code').fill((await takeMail(smtpServer.mails, email)).code);
   await getButton(page, 'Save and sign in').click();
+  await expect(getButton(otherPage, 'Sign in')).toBeVisible();
 
   await getButton(page, 'Your profile').click();
   await getButton(page, 'Change name').click();

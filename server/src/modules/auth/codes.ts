@@ -36,7 +36,7 @@ export function formatCode(code: string): string {
     .replace(/.{5}(?!$)/g, '$&-');
 }
 
-export function hashCode(code: string): string {
+function hashCode(code: string): string {
   return hashSecret(formatCode(code));
 }
 

@@ -6,7 +6,7 @@ import { type Message, renderMail } from './messageLayout';
 import { hashPassword } from './passwords';
 import { findUserByResetCode, lockUnchangedUser, replacePassword } from './repository';
 import { clearAttempts, recordAttempt } from './throttle';
-import { issueTokens } from './tokens';
+import { disconnectSockets, issueTokens } from './tokens';
 
 const RESET_CODE_LIFETIME_MS = 60 * 60_000;
 
@@ -59,11 +59,13 @@ export async function resetPassword(
   const user = await findUserByResetCode(services.ownerDb, createCodeCondition(services, input.code));
   if (!user) throw createInvalidCodeError();
   const passwordHash = await hashPassword(input.password);
-  return services.ownerDb.transaction().execute(async (db) => {
+  const tokens = await services.ownerDb.transaction().execute(async (db) => {
     // Hashes are salted, so a concurrent use of the code has always changed password_hash.
     if (!(await lockUnchangedUser(db, user))) throw createInvalidCodeError();
     await replacePassword(db, user, passwordHash, null);
     await clearAttempts(db, 'password_check', user.email);
     return issueTokens(services, db, user.id);
   });
+  await disconnectSockets(services, user.id);
+  return tokens;
 }

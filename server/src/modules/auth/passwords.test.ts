@@ -50,6 +50,16 @@ test('a reset replaces the password, revokes other sign-ins and codes, and lifts
     expect((await resetPassword(server, code)).body.code).toBe('invalid_token');
 });
 
+test('a reset disconnects the sockets of the account, and GET /me refuses its earlier sign-ins', async ({
+  server,
+  org,
+}) => {
+  const { socket } = await org.member.connectSocket();
+  await resetPassword(server, await requestResetCode(server, org.member.email));
+  await expect.poll(() => socket.connected).toBe(false);
+  expect((await org.member.get('/me')).body.code).toBe('invalid_token');
+});
+
 test('one of several concurrent uses of a code succeeds', async ({ server, org }) => {
   const code = await requestResetCode(server, org.member.email);
   const responses = await Promise.all([1, 2, 3].map(() => resetPassword(server, code)));

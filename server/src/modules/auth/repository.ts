@@ -30,6 +30,16 @@ export async function lockUnchangedUser(db: Database, user: User): Promise<boole
   return rows.length > 0;
 }
 
+/** For a revoked sign-in, whose device may be the one that holds the token. */
+export async function clearPushToken(db: Database, userId: string): Promise<void> {
+  await db
+    .updateTable('members')
+    .set({ push_token: null })
+    .where('user_id', '=', userId)
+    .where('active', '=', true)
+    .execute();
+}
+
 /** Stores `passwordHash`, and revokes the account's reset codes and every sign-in except `retainedChainId`. */
 export async function replacePassword(
   db: Database,
@@ -44,7 +54,5 @@ export async function replacePassword(
     .where('user_id', '=', user.id)
     .where('chain_id', 'is distinct from', retainedChainId)
     .executeTakeFirstOrThrow();
-  // The push token may belong to a device whose sign-in was revoked.
-  if (numDeletedRows > 0)
-    await db.updateTable('members').set({ push_token: null }).where('user_id', '=', user.id).execute();
+  if (numDeletedRows > 0) await clearPushToken(db, user.id);
 }

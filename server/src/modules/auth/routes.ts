@@ -9,9 +9,9 @@ import {
 } from '@throughline/domain/accounts';
 import { registerAccountRoute } from '../../http/routes';
 import type { ServerModule } from '../serverModule';
-import { deleteExpiredAttemptsJob } from './deleteExpiredAttempts';
 import { requestPasswordReset, resetPassword, sendPasswordResetJob } from './passwordReset';
 import { changePassword, signIn } from './service';
+import { deleteExpiredAttemptsJob } from './throttle';
 import { revokeSession, rotateRefreshToken } from './tokens';
 
 export const PUBLIC_POST = { method: 'POST', isPublic: true } as const;

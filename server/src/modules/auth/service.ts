@@ -6,7 +6,7 @@ import type { Services } from '../../services';
 import { hashPassword, verifyPassword } from './passwords';
 import { findUser, lockUnchangedUser, replacePassword, type User } from './repository';
 import { recordAttempt } from './throttle';
-import { issueTokens } from './tokens';
+import { disconnectSockets, issueTokens } from './tokens';
 
 function createInvalidCredentialsError(): DomainError {
   return new DomainError('invalid_credentials', 'email or password is incorrect');
@@ -50,4 +50,5 @@ export async function changePassword(
     if (!(await lockUnchangedUser(db, user))) throw createInvalidCredentialsError();
     await replacePassword(db, user, passwordHash, claims.sid);
   });
+  await disconnectSockets(services, user.id);
 }

@@ -2,7 +2,7 @@ import { countBy } from 'es-toolkit';
 import { expect } from 'vitest';
 import { test } from '../../../test/fixtures';
 import { takeMail } from '../../../test/smtpServer';
-import { deleteExpiredAttemptsJob } from './deleteExpiredAttempts';
+import { deleteExpiredAttemptsJob } from './throttle';
 
 const WRONG_PASSWORD = 'incorrect-password';
 

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import type { Job } from '../../jobs/job';
 import type { Services } from '../../services';
 import { hashSecret } from './codes';
 
@@ -50,3 +51,12 @@ export async function recordAttempt(
 export async function clearAttempts(db: Database, kind: AttemptKind, email: string): Promise<void> {
   await db.deleteFrom('attempt_counts').where('key_hash', '=', getKeyHash(kind, email)).execute();
 }
+
+export const deleteExpiredAttemptsJob: Job = {
+  name: 'delete_expired_attempts',
+  schedule: '41 * * * *',
+  async run({ ownerDb, clock }) {
+    for (const table of ['attempt_counts', 'password_resets'] as const)
+      await ownerDb.deleteFrom(table).where('expires_at', '<=', clock.now().toISOString()).execute();
+  },
+};

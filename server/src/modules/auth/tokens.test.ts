@@ -24,13 +24,18 @@ test('a refresh token stays valid after a lost response', async ({ server, org }
   expect((await refreshTokens(server, repeatedResponse.body)).status).toBe(200);
 });
 
-test('reuse after a successor was used revokes that chain only', async ({ server, org }) => {
+test('reuse after a successor was used revokes that chain only, and clears the push token', async ({
+  server,
+  org,
+}) => {
+  await org.member.patch('/me', { push_token: PUSH_TOKEN });
   const otherDevice = await server.signIn(org.member);
   const second = await refreshTokens(server, org.member.tokens);
   const third = await refreshTokens(server, second.body);
   expect((await refreshTokens(server, org.member.tokens)).body.code).toBe('invalid_token');
   expect((await refreshTokens(server, third.body)).body.code).toBe('invalid_token');
   expect((await refreshTokens(server, otherDevice.tokens)).status).toBe(200);
+  expect(await listPushTokenOwnerIds(server)).toEqual([]);
 });
 
 test('a refresh token expires after 60 days', async ({ server, org }) => {

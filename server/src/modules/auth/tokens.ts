@@ -5,8 +5,11 @@ import { DomainError } from '@throughline/domain/errors';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../database/connection';
 import type { RefreshTokens } from '../../database/tables';
+import type { AccessTokenClaims } from '../../http/authentication';
+import { EventBuffer } from '../../realtime/EventBuffer';
 import type { Services } from '../../services';
 import { hashSecret } from './codes';
+import { clearPushToken } from './repository';
 
 const REFRESH_TOKEN_LIFETIME_MS = 60 * MILLISECONDS_PER_DAY;
 
@@ -59,6 +62,7 @@ async function revokeChain(db: Database, token: StoredToken): Promise<void> {
     .where('user_id', '=', token.user_id)
     .where('chain_id', '=', token.chain_id)
     .execute();
+  await clearPushToken(db, token.user_id);
 }
 
 /** A token stays valid until a successor has been used. Reuse after that revokes its chain. */
@@ -86,8 +90,30 @@ export async function rotateRefreshToken(services: Services, refreshToken: strin
 export async function revokeSession({ ownerDb }: Services, session: SessionReference): Promise<void> {
   await ownerDb.transaction().execute(async (db) => {
     const token = await lockRefreshToken(db, session);
-    if (!token) return;
-    await revokeChain(db, token);
-    await db.updateTable('members').set({ push_token: null }).where('user_id', '=', token.user_id).execute();
+    if (token) await revokeChain(db, token);
   });
+}
+
+/** Refuses an unexpired access token whose refresh token chain has been revoked. */
+export async function assertActiveSession(db: Database, { sid }: AccessTokenClaims): Promise<void> {
+  await db
+    .selectFrom('refresh_tokens')
+    .select('chain_id')
+    .where('chain_id', '=', sid)
+    .limit(1)
+    .executeTakeFirstOrThrow(() => new DomainError('invalid_token', `session ${sid} has been revoked`));
+}
+
+/** Each disconnected app requests `GET /me`, and then either reconnects or signs out. */
+export async function disconnectSockets(services: Services, userId: string): Promise<void> {
+  const member = await services.ownerDb
+    .selectFrom('members')
+    .select(['id', 'org_id'])
+    .where('user_id', '=', userId)
+    .where('active', '=', true)
+    .executeTakeFirst();
+  if (!member) return;
+  const events = new EventBuffer(member.org_id);
+  events.disconnectedMemberIds.add(member.id);
+  services.publishEvents(events);
 }

@@ -1,6 +1,7 @@
 import { accountSchema, profileChangesSchema } from '@throughline/domain/accounts';
 import { writeMetadataSchema } from '@throughline/domain/conflicts';
 import { registerAccountRoute, registerWriteRoute } from '../../http/routes';
+import { assertActiveSession } from '../auth/tokens';
 import type { ServerModule } from '../serverModule';
 import { getAccount, updateProfile } from './service';
 
@@ -14,7 +15,10 @@ export const profileModule: ServerModule = {
         summary: "Get the caller's account, membership and plan",
         response: accountSchema,
       },
-      (services, { user }) => getAccount(services, user.sub),
+      async (services, { user }) => {
+        await assertActiveSession(services.ownerDb, user);
+        return getAccount(services, user.sub);
+      },
     );
     registerWriteRoute(
       app,
