@@ -1,104 +1,161 @@
-export interface SamplePost {
-  day: number;
-  author: string;
+import { randomUUID } from 'node:crypto';
+import { storeImage } from '@throughline/server/modules/images/service';
+import { updateRows } from '@throughline/server/resources/repository';
+import { createRecord } from '@throughline/server/resources/service';
+import sharp from 'sharp';
+import { type SampleComment, seedComments } from './comments';
+import { HARBOUR_SVG } from './harbourPicture';
+import type { Authorship, SampleWriter } from './SampleWriter';
+
+interface SamplePost {
+  authorship: Authorship;
   initiative?: string;
   body: string;
   imageSvg?: string;
   likeCount: number;
-  /** `[author, body]` */
-  comments: [string, string][];
+  comments?: SampleComment[];
 }
 
-const HOUSE_COLORS = ['#B5402F', '#E8B04A', '#F3EDE0', '#2F6F73', '#D9772F', '#8E2F2A', '#EBD9A8'];
-
-function drawHouse(color: string, index: number): string {
-  const height = 150 + ((index * 47) % 80);
-  const windows = [22, 70].flatMap((x) =>
-    [18, 66].map((y) => `<rect x="${x}" y="${y - height}" width="24" height="30" fill="#21394A"/>`),
-  );
-  return `<g transform="translate(${170 + index * 124} 540)">
-    <path d="M0 0V${-height}l58 -62l58 62V0z" fill="${color}"/>
-    <path d="M-4 ${4 - height}l62 -66l62 66" fill="none" stroke="#FFFFFF" stroke-width="8"/>
-    <rect x="44" y="-44" width="28" height="44" fill="#21394A"/>${windows.join('')}</g>`;
-}
-
-const HARBOUR_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="800">
-  <linearGradient id="sky" x2="0" y2="1"><stop stop-color="#5C9CC9"/><stop offset="1" stop-color="#FBD9B0"/></linearGradient>
-  <rect width="1200" height="560" fill="url(#sky)"/>
-  <circle cx="960" cy="170" r="60" fill="#FFF3D6"/>
-  <path d="M0 330L210 130L400 280L590 110L860 320L1040 230L1200 330V560H0z" fill="#7E9DB8"/>
-  <path d="M147 190L210 130L286 190L235 178L200 205zM512 180L590 110L680 180L620 168L575 200z" fill="#FFFFFF"/>
-  <path d="M0 420Q300 270 600 380T1200 380V560H0z" fill="#3E6570"/>
-  <g id="houses">${HOUSE_COLORS.map(drawHouse).join('')}</g>
-  <rect y="556" width="1200" height="244" fill="#1F5673"/>
-  <use href="#houses" transform="translate(0 934) scale(1 -0.7)" opacity="0.22"/>
-  <rect y="540" width="1200" height="18" fill="#2A2F36"/>
-  <path d="M860 700h190l-34 40H890z" fill="#B5402F"/><path d="M950 690V560L880 690zM960 690V585l66 105z" fill="#FFFFFF"/>
-</svg>`;
-
-export const POSTS: SamplePost[] = [
+const MESSAGES: SamplePost[] = [
   {
-    day: -12,
-    author: 'Hannah',
+    authorship: ['Hannah', -12],
     body: 'Please submit your timesheet by Friday noon. Finance uses the hours for the quarterly forecast.',
     likeCount: 3,
-    comments: [],
+    comments: [
+      ['Ravi', -11, 'Can a week be corrected after that?'],
+      ['Hannah', -11, 'Yes, ask me to unlock it.'],
+    ],
   },
   {
-    day: -7,
-    author: 'Omar',
+    authorship: ['Omar', -7],
     initiative: 'Energy efficiency',
     body: 'The night shift found and fixed 43 compressed air leaks. That alone pays for the new meters.',
     likeCount: 17,
     comments: [
-      ['Maria', 'Please pass on my thanks to the shift.'],
-      ['Priya', 'Could they walk through the warehouse next?'],
+      ['Maria', -7, 'Please pass on my thanks to the shift.'],
+      ['Priya', -6, 'Could they walk through the warehouse next?'],
     ],
   },
   {
-    day: -3,
-    author: 'Maria',
+    authorship: ['Maria', -3],
     body: 'The next steering meeting is in two weeks. Please update your indicators the day before.',
     likeCount: 9,
-    comments: [['Jonas', 'I will bring a new date for the ERP pilot.']],
+    comments: [['Jonas', -2, 'I will bring a new date for the ERP pilot.']],
   },
   {
-    day: -1,
-    author: 'Lena',
+    authorship: ['Lena', -1],
     initiative: 'Nordic launch',
     body: 'First distributor signed in Oslo. Thank you @Alex Morgan for the interviews.',
     imageSvg: HARBOUR_SVG,
     likeCount: 14,
     comments: [
-      ['Ingrid', 'Excellent news. When do they place a first order?'],
-      ['Søren', 'Next month, after the product training.'],
-      ['Alex', 'Two more interviews to go this week.'],
+      ['Ingrid', -1, 'Excellent news. When do they place a first order?'],
+      ['Søren', 0, 'Next month, after the product training.'],
+      ['Alex', 0, 'Two more interviews to go this week.'],
     ],
   },
 ];
 
-/** Keyed by task title. */
-export const TASK_DETAILS: Record<
-  string,
-  { description: string; checklist: string[]; comments: [string, string][] }
-> = {
-  'Renegotiate freight contracts': {
-    description: 'Cover all outbound lanes from both plants. Aim for two years with a capped fuel surcharge.',
-    checklist: ['Collect lane volumes', 'Shortlist three carriers', 'Agree the fuel surcharge'],
-    comments: [['Alex', '@Priya Nair second offer is in, 6% lower.']],
+const STATUS_UPDATES: SamplePost[] = [
+  {
+    authorship: ['Priya', -14],
+    initiative: 'Procurement savings',
+    body: 'The energy contract is signed. Freight and packaging are the last two large categories.',
+    likeCount: 5,
   },
-  'Set up the spend dashboard': {
-    description: 'Monthly spend by category and unit, with the share that is on contract.',
-    checklist: ['Agree the categories', 'Connect the invoice feed'],
+  {
+    authorship: ['Priya', 0],
+    initiative: 'Procurement savings',
+    body: 'Freight talks close this week. Coverage lags because two units still buy off contract. @Maria Costa we need a ruling by Friday.',
+    likeCount: 6,
     comments: [
-      ['Priya', 'Can we split it by plant as well?'],
-      ['Nadia', 'Yes, from next month.'],
-      ['Tomás', 'I have sent the category list.'],
+      ['Maria', 0, 'Send me the two largest cases and I will call the unit heads.'],
+      ['Tomás', 0, 'Both are packaging. I am writing them up now.'],
+      ['Victor', 0, 'Finance can block those accounts once Maria has ruled.'],
     ],
   },
-  'Load opening balances': {
-    description: 'Load the balances of the pilot unit and reconcile them with the old ledger.',
-    checklist: ['Export the trial balance', 'Run the trial load', 'Reconcile every account'],
-    comments: [['Katrin', '@Hannah Lind I need the old currency tables to explain the rest.']],
+  {
+    authorship: ['Jonas', -34],
+    initiative: 'ERP rollout',
+    body: 'Payables are configured. The first trial load is planned for next month.',
+    likeCount: 4,
   },
-};
+  {
+    authorship: ['Jonas', -3],
+    initiative: 'ERP rollout',
+    body: 'The pilot date is at risk until the opening balances reconcile. Finance has lent us two people for the next fortnight.',
+    likeCount: 2,
+    comments: [['Victor', -2, 'Better a late pilot than wrong balances.']],
+  },
+  {
+    authorship: ['Lena', -21],
+    initiative: 'Customer portal',
+    body: 'The German version is live, and the pricing fault that pilot customers reported is fixed.',
+    likeCount: 7,
+  },
+  {
+    authorship: ['Lena', -5],
+    initiative: 'Customer portal',
+    body: 'Ordering is in final testing. Pilot customers already place a third of their orders online.',
+    likeCount: 11,
+  },
+  {
+    authorship: ['Lena', -8],
+    initiative: 'Nordic launch',
+    body: 'The market study is complete and talks with four distributors are under way.',
+    likeCount: 5,
+  },
+  {
+    authorship: ['Hannah', -19],
+    initiative: 'Shared services',
+    body: 'Three of five units now send their invoices to the shared team.',
+    likeCount: 8,
+  },
+  {
+    authorship: ['Omar', -18],
+    initiative: 'Energy efficiency',
+    body: 'Every shift leader is trained, and consumption has fallen for the fourth month running.',
+    likeCount: 6,
+  },
+  {
+    authorship: ['Omar', -2],
+    initiative: 'Energy efficiency',
+    body: 'We reached the energy target a quarter early. The heat exchanger takes us 6% over budget.',
+    likeCount: 12,
+    comments: [['Victor', -1, 'The grant should cover the overrun. Please claim it this quarter.']],
+  },
+  {
+    authorship: ['Jonas', -6],
+    initiative: 'Group reporting',
+    body: 'The board agreed the twenty core figures. The sales feed is next.',
+    likeCount: 3,
+  },
+  {
+    authorship: ['Chloé', -11],
+    initiative: 'Leadership academy',
+    body: 'Eighteen people have been nominated for the first group.',
+    likeCount: 10,
+  },
+];
+
+function seedPost(writer: SampleWriter, kind: 'message' | 'status_update', sample: SamplePost): void {
+  const { authorship, initiative, body, imageSvg, likeCount, comments } = sample;
+  const id = randomUUID();
+  const likerIds = writer.members.slice(-likeCount).map((member) => member.id);
+  writer.enqueueWrite(authorship, async (context) => {
+    await createRecord(context, 'post', {
+      id,
+      kind,
+      body,
+      initiative_id: initiative && writer.getId('initiative', initiative),
+      ...(imageSvg && (await storeImage(context, await sharp(Buffer.from(imageSvg)).png().toBuffer()))),
+    });
+    await updateRows(context, 'post', { id }, { liked_by_member_ids: likerIds, like_count: likeCount });
+  });
+  seedComments(writer, 'post', id, comments);
+}
+
+export function seedFeed(writer: SampleWriter): void {
+  for (const sample of STATUS_UPDATES) seedPost(writer, 'status_update', sample);
+  for (const sample of MESSAGES) seedPost(writer, 'message', sample);
+}

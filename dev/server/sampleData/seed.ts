@@ -1,86 +1,61 @@
-import type { Organisation } from '@throughline/domain/entities';
+import type { CreateInput, Organisation } from '@throughline/domain/entities';
 import { runAsOwner, runJobTransaction } from '@throughline/server/database/transaction';
 import { hashPassword } from '@throughline/server/modules/auth/passwords';
+import { sendReminders } from '@throughline/server/modules/notifications/dueSoonJob';
+import { markAllRead } from '@throughline/server/modules/notifications/service';
 import { findRecords } from '@throughline/server/resources/repository';
-import { createRecord, updateRecord } from '@throughline/server/resources/service';
 import type { Services } from '@throughline/server/services';
 import { insertMember, insertOrganisation } from '@throughline/server/test/accounts';
 import { deburr } from 'es-toolkit';
 import { TEST_LOGIN_PASSWORD } from '../testLogins';
-import { MEMBERS, ORG_UNITS } from './people';
-import { DECISIONS, INITIATIVES } from './portfolio';
-import { SampleWriter } from './SampleWriter';
-import { seedDashboards, seedFeed, seedTimeEntries } from './seedActivity';
-import { seedInitiative } from './seedInitiative';
+import { seedDecisions } from './decisions';
+import { seedFeed } from './feed';
+import { seedInitiative } from './initiatives';
+import { seedIssues } from './issues';
+import { MEMBERS, seedPeople, SETUP_DAY } from './people';
+import { INITIATIVES } from './portfolio';
+import { type Authorship, SampleWriter } from './SampleWriter';
+import { COST_CENTRES } from './tasks';
+import { seedTimesheets } from './timesheets';
 
-async function seedDecisions(writer: SampleWriter): Promise<string[]> {
-  const decisionIds = [];
-  for (const { sponsor, decidedDay, reviewDay, outcome, ...values } of DECISIONS) {
-    const decision = await createRecord(writer.createContext('Hannah', decidedDay ?? -5), 'decision', {
-      ...values,
-      expected_outcome: outcome,
-      sponsor_id: writer.getMember(sponsor).id,
-      decided_on: decidedDay === null ? null : writer.getDate(decidedDay),
-      review_date: reviewDay === null ? null : writer.getDate(reviewDay),
-    });
-    decisionIds.push(decision.id);
-  }
-  return decisionIds;
+function seedCustomFields(writer: SampleWriter): void {
+  const fields: CreateInput<'custom_field'>[] = [
+    { entity: 'initiative', label: 'Priority', type: 'choice', options: ['High', 'Medium', 'Low'] },
+    { entity: 'task', label: 'Cost centre', type: 'choice', options: COST_CENTRES },
+  ];
+  for (const field of fields) writer.enqueueCreate(['Hannah', SETUP_DAY], 'custom_field', field);
 }
 
-async function seedCompany(writer: SampleWriter): Promise<void> {
-  const context = writer.createContext('Hannah', -320);
-  const unitIds = new Map<string | undefined, string>();
-  for (const [name, parentName] of ORG_UNITS) {
-    unitIds.set(
-      name,
-      (await createRecord(context, 'org_unit', { name, parent_id: unitIds.get(parentName) })).id,
-    );
-  }
-  const firstNames = MEMBERS.map(([displayName]) => displayName.replace(/ .*/, ''));
-  for (const [index, firstName] of firstNames.entries()) {
-    await updateRecord(context, 'member', writer.getMember(firstName).id, {
-      org_unit_id: unitIds.get(MEMBERS[index]?.[2]),
-    });
-  }
-  const priorityField = await createRecord(context, 'custom_field', {
-    entity: 'initiative',
-    label: 'Priority',
-    type: 'choice',
-    options: ['High', 'Medium', 'Low'],
-  });
-  const costCentreField = await createRecord(context, 'custom_field', {
-    entity: 'task',
-    label: 'Cost centre',
-    type: 'choice',
-    options: ['CC-410', 'CC-420', 'CC-430'],
-  });
-  const decisionIds = await seedDecisions(writer);
-
-  const results = [];
-  for (const sample of INITIATIVES) {
-    const links = {
-      orgUnitId: unitIds.get(sample.unit),
-      decisionId: decisionIds[sample.decision ?? -1],
-      priorityField,
-      costCentreField,
-    };
-    results.push(await seedInitiative(writer, sample, links));
-  }
-  const startedTasks = results
-    .filter(({ initiative }) => initiative.status !== 'draft')
-    .flatMap(({ tasks }) => tasks);
-  for (const firstName of firstNames) await seedTimeEntries(writer, firstName, startedTasks);
-  await seedFeed(
-    writer,
-    results.map(({ initiative }) => initiative),
-  );
-  await seedDashboards(writer);
+function seedWidgets(writer: SampleWriter, firstName: string): void {
+  const scope = writer.getMember(firstName).role === 'viewer' ? 'organisation' : 'member';
+  const widgets: CreateInput<'widget'>[] = [
+    { kind: 'kpi_tile', ref_id: writer.getId('indicator', 'Contract coverage') },
+    { kind: 'open_issues', scope: 'organisation' },
+    { kind: 'trend', ref_id: writer.getId('indicator', 'Savings realised') },
+    { kind: 'task_counts', scope },
+    { kind: 'overdue', scope },
+  ];
+  for (const widget of widgets) writer.enqueueCreate([firstName, -30], 'widget', widget);
 }
 
-async function seedLimitedCompany(writer: SampleWriter): Promise<void> {
-  const context = writer.createContext('Dana', -40);
-  const { id } = await createRecord(context, 'initiative', {
+function seedCompany(writer: SampleWriter): void {
+  writer.enqueueWrite(['Hannah', 0], (context) => sendReminders({ ...context, actor: null }));
+  seedPeople(writer);
+  seedCustomFields(writer);
+  seedDecisions(writer);
+  const startedTasks = INITIATIVES.flatMap((sample) => seedInitiative(writer, sample));
+  seedIssues(writer);
+  seedFeed(writer);
+  seedTimesheets(writer, startedTasks);
+  for (const firstName of ['Hannah', 'Priya', 'Alex', 'Maria']) {
+    seedWidgets(writer, firstName);
+    writer.enqueueWrite([firstName, -3], (context) => markAllRead(context, undefined));
+  }
+}
+
+function seedLimitedCompany(writer: SampleWriter): void {
+  const authorship: Authorship = ['Dana', -40];
+  const id = writer.enqueueCreate(authorship, 'initiative', {
     name: 'Office relocation',
     status: 'active',
     start_date: writer.getDate(-40),
@@ -91,8 +66,18 @@ async function seedLimitedCompany(writer: SampleWriter): Promise<void> {
     ['Plan the floor layout', 'in_progress'],
     ['Book the movers', 'todo'],
   ] as const) {
-    await createRecord(context, 'task', { initiative_id: id, title, status, assignee_id: context.actor.id });
+    writer.enqueueCreate(authorship, 'task', {
+      initiative_id: id,
+      title,
+      status,
+      assignee_id: writer.getMember('Dana').id,
+    });
   }
+  writer.enqueueCreate(authorship, 'post', {
+    initiative_id: id,
+    body: 'The lease for the new office is signed.',
+  });
+  writer.enqueueCreate(authorship, 'widget', { kind: 'task_counts' });
 }
 
 /** Members and content are written in one transaction, so an interrupted run is repeated from the start. */
@@ -100,7 +85,7 @@ async function seedOrganisation(
   services: Services,
   values: Partial<Organisation> & { name: string },
   accounts: { emailDomain: string; members: typeof MEMBERS },
-  seedContent?: (writer: SampleWriter) => Promise<void>,
+  seedContent?: (writer: SampleWriter) => void,
 ): Promise<void> {
   const existing = await services.ownerDb
     .selectFrom('members')
@@ -126,7 +111,9 @@ async function seedOrganisation(
         }),
       );
     }
-    await seedContent?.(new SampleWriter(context, await findRecords(context, 'member', {})));
+    const writer = new SampleWriter(context, await findRecords(context, 'member', {}));
+    seedContent?.(writer);
+    await writer.flushWrites();
   });
 }
 

@@ -7,7 +7,7 @@ import { deliverNotifications } from './service';
 
 const REMINDER_HOUR = 7;
 
-async function sendReminders(context: TenantContext): Promise<void> {
+export async function sendReminders(context: TenantContext): Promise<void> {
   if (!(await claimDailyRun(context))) return;
   const tasks = await findTasksToRemind(context);
   await deliverNotifications(
