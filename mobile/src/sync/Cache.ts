@@ -28,6 +28,7 @@ export class Cache {
   private readonly context: SessionContext;
   private readonly isSubscribed: (key: string) => boolean;
   private storedEntries = new Map<string, object[]>();
+  private readonly saveListeners: (() => void)[] = [];
   private lastOperation: Promise<void> = Promise.resolve();
 
   constructor(context: SessionContext, isSubscribed: (key: string) => boolean) {
@@ -58,6 +59,7 @@ export class Cache {
 
   /** Writes the entries that changed since the last save. */
   saveState(): Promise<void> {
+    const listeners = this.saveListeners.splice(0);
     return this.runOperation(async () => {
       const { storage, getState } = this.context;
       const entries = selectCacheEntries(getState(), this.isSubscribed);
@@ -76,7 +78,11 @@ export class Cache {
         );
       }
       this.storedEntries = entries;
-    });
+    }).then(() => listeners.forEach((listener) => listener()));
+  }
+
+  waitUntilSaved(): Promise<void> {
+    return new Promise((resolve) => this.saveListeners.push(resolve));
   }
 
   deleteState(): Promise<void> {

@@ -37,10 +37,13 @@ export class Connection {
       bufferedEvents.push({ name, payload });
       scheduleFlush();
     });
-    // Events may have been missed before a connect. After a disconnect the account tells whether the
-    // network, the token or the membership ended, and synchronising reconnects where that is possible.
+    // Events may have been missed before a connect.
     this.socket.on('connect', synchronizeIfEnabled);
-    this.socket.on('disconnect', createDelayedCall(RECONNECT_DELAY_MS, signal, synchronizeIfEnabled));
+    // The account tells whether the network, the token or the membership ended.
+    this.socket.on(
+      'disconnect',
+      createDelayedCall(RECONNECT_DELAY_MS, signal, () => this.isEnabled && context.resumeConnection()),
+    );
 
     const pollTimer = setInterval(() => this.socket.connected || synchronizeIfEnabled(), POLL_INTERVAL_MS);
     signal.addEventListener('abort', () => {

@@ -66,6 +66,7 @@ export class Session {
       dispatch: (action) => signal.aborted || store.dispatch(action),
       showMessage: (text, tone) => signal.aborted || dependencies.showMessage(text, tone),
       receiveEvents: (events, commandId) => this.receiveEvents(events, commandId),
+      resumeConnection: () => this.resumeConnection(),
       synchronizeState: () => this.synchronizeState(),
     };
     this.subscriptionService = dependencies.createSubscriptionService(this.api);
@@ -103,10 +104,7 @@ export class Session {
 
   /** Never rejects: a failure shows as the offline banner and as the error state of each query. */
   async synchronizeState(): Promise<void> {
-    await Promise.allSettled([this.reloadAccount()]);
-    if (this.context.signal.aborted || !this.context.getState().session.account?.member) return;
-    this.connection.connectSocket();
-    void this.queue.sendCommands();
+    if (!(await this.resumeConnection())) return;
     await this.queries.reloadQueries();
     this.showOverwriteNotices();
   }
@@ -145,6 +143,14 @@ export class Session {
   async closeSession(): Promise<void> {
     this.abortController.abort();
     await Promise.all([this.queue.closeQueue(), this.cache.waitUntilIdle()]);
+  }
+
+  private async resumeConnection(): Promise<boolean> {
+    await Promise.allSettled([this.reloadAccount()]);
+    if (this.context.signal.aborted || !this.context.getState().session.account?.member) return false;
+    this.connection.connectSocket();
+    void this.queue.sendCommands();
+    return true;
   }
 
   private async reloadAccount(): Promise<void> {

@@ -5,6 +5,7 @@ import { ConnectionError, hasErrorCode } from '../api/http';
 import { MAX_RETRY_DELAY_MS } from '../config';
 import { putCommands, removeCommand } from '../store/queueSlice';
 import { StorageError } from '../utils/errorMessages';
+import type { Cache } from './Cache';
 import type { Command, FailedCommand } from './commands';
 import { type CommandInput, createCommand } from './createCommand';
 import { describeConflict, describeRefusal } from './messages';
@@ -18,23 +19,25 @@ const INITIAL_RETRY_DELAY_MS = 500;
 /** Persists writes and sends them in order, one at a time. */
 export class WriteQueue {
   private readonly context: SessionContext;
-  private readonly freeStorage: () => Promise<void>;
+  private readonly cache: Cache;
   /** Serialises every change to the stored queue. */
   private readonly mutex = new Mutex();
-  private nextSequence = 0;
+  private nextSequence: number;
   private isSending = false;
   private retryCount = 0;
   private internalErrorCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(context: SessionContext, freeStorage: () => Promise<void>) {
+  constructor(context: SessionContext, cache: Cache) {
     this.context = context;
-    this.freeStorage = freeStorage;
+    this.cache = cache;
+    // Keeps new commands after stored ones that could not be read at this start.
+    this.nextSequence = context.clock.now().getTime();
   }
 
   async restoreCommands(): Promise<void> {
     const { commands, corruptCount } = await loadCommands(this.context.storage);
-    this.nextSequence = (commands.at(-1)?.sequence ?? -1) + 1;
+    this.nextSequence = Math.max(this.nextSequence, (commands.at(-1)?.sequence ?? 0) + 1);
     this.context.dispatch(putCommands(commands));
     if (corruptCount > 0)
       this.context.showMessage(
@@ -102,7 +105,7 @@ export class WriteQueue {
   private async storeCommands(commands: (Command | FailedCommand)[]): Promise<void> {
     const { storage, dispatch } = this.context;
     await saveCommands(storage, commands)
-      .catch(() => this.freeStorage().then(() => saveCommands(storage, commands)))
+      .catch(() => this.cache.deleteState().then(() => saveCommands(storage, commands)))
       .catch((error: unknown) => {
         throw new StorageError('cannot store the write queue', { cause: error });
       });
@@ -125,7 +128,8 @@ export class WriteQueue {
       context.receiveEvents(events, command.id);
       this.reportConflict(command, conflictingFields);
       if (needsRefetch) void context.synchronizeState();
-      await this.discardCommand(command);
+      // Until the cache holds the confirmed record, the stored command is what shows it after an offline restart.
+      void this.cache.waitUntilSaved().then(() => this.discardCommand(command));
     } catch (error) {
       if (hasErrorCode(error, 'no_membership')) void context.synchronizeState();
       if (

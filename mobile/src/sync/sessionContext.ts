@@ -51,6 +51,8 @@ export interface SessionContext extends SyncDependencies {
   /** The device clock corrected by the server's, in epoch milliseconds. */
   getServerTime(): number;
   receiveEvents(events: ServerEvent[], commandId?: string): void;
-  /** Reloads the account and the open queries, and resumes the queue. */
+  /** Reloads the account, then connects the socket and resumes the queue. Resolves to false without a membership. */
+  resumeConnection(): Promise<boolean>;
+  /** Resumes the connection and reloads the open queries. */
   synchronizeState(): Promise<void>;
 }
