@@ -1,19 +1,37 @@
 import { z } from 'zod';
-import type { CalendarDate } from './dates';
+import { addDays, type CalendarDate, type DateRange } from './dates';
 import { hasApproval, isReviewOverdue } from './decisions';
 import { sumHours } from './durations';
 import type { Decision, Initiative } from './entities';
 import { dateSchema, idSchema } from './fields';
 
-/** Both dates are inclusive. An omitted date leaves that end of the period open. */
+const MAX_DAY_COUNT = 3660;
+
+/** Both dates are inclusive, and an omitted date leaves that end open. `day_count` replaces both dates. */
 export const alignmentQuerySchema = z
-  .object({ start_date: dateSchema, end_date: dateSchema })
+  .object({
+    start_date: dateSchema,
+    end_date: dateSchema,
+    day_count: z.coerce.number().int().min(1).max(MAX_DAY_COUNT),
+  })
   .partial()
   .refine(({ start_date: startDate, end_date: endDate }) => !startDate || !endDate || startDate <= endDate, {
     path: ['end_date'],
     message: 'End date must be on or after the start date',
+  })
+  .refine((query) => !query.day_count || !(query.start_date ?? query.end_date), {
+    path: ['day_count'],
+    message: 'day_count cannot be combined with start_date or end_date',
   });
 export type AlignmentQuery = z.infer<typeof alignmentQuerySchema>;
+
+/** A period of `day_count` days ends on `currentDate`. */
+export function getAlignmentPeriod(
+  { day_count: dayCount, ...dates }: AlignmentQuery,
+  currentDate: CalendarDate,
+): Partial<DateRange> {
+  return dayCount ? { start_date: addDays(currentDate, 1 - dayCount), end_date: currentDate } : dates;
+}
 
 const alignmentGapsSchema = z.strictObject({
   decision_ids_without_initiative: z.array(idSchema),

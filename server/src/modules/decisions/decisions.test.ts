@@ -49,6 +49,22 @@ describe('links', () => {
     socket.close();
   });
 
+  test('a write on either side is recorded in the history of the other', async ({ org }) => {
+    const decision = await org.leader.createRecord('decision');
+    const initiative = await org.admin.createRecord('initiative', { decision_ids: [decision.id] });
+    await org.leader.updateRecord('decision', decision.id, { initiative_ids: [] });
+    const listEvents = ({ id }) => org.viewer.listRecords('activity_event', { entity_id: id });
+    expect(await listEvents(decision)).toMatchObject([
+      { actor_id: org.leader.id, changes: { initiative_ids: { new: [] } } },
+      { actor_id: org.admin.id, changes: { initiative_ids: { old: [], new: [initiative.id] } } },
+      { action: 'create' },
+    ]);
+    expect(await listEvents(initiative)).toMatchObject([
+      { actor_id: org.leader.id, changes: { decision_ids: { old: [decision.id], new: [] } } },
+      { action: 'create' },
+    ]);
+  });
+
   test('an earlier offline write does not remove a link that the other side added later', async ({ org }) => {
     const decision = await org.leader.createRecord('decision', { updated_at: '2024-03-01T00:00:00Z' });
     const first = await org.leader.createRecord('initiative');
@@ -121,6 +137,18 @@ describe('GET /alignment', () => {
     expect(await getTotalHours('start_date=2024-03-04&end_date=2024-03-05')).toBe(6);
     expect(await getTotalHours('start_date=2024-03-05')).toBe(12);
     expect(await getTotalHours('')).toBe(15);
+  });
+
+  test("day_count ends on the organisation's current date", async ({ server }) => {
+    const org = await server.createOrganisation({ time_zone: 'Pacific/Auckland' });
+    server.clock.setTime('2024-03-04T20:00:00Z');
+    await createInitiativeWithHours(
+      org,
+      {},
+      { '2024-03-03': 1, '2024-03-04': 2, '2024-03-05': 4, '2024-03-06': 8 },
+    );
+    expect((await org.viewer.get('/alignment?day_count=2')).body.total_hours).toBe(6);
+    expect((await org.viewer.get('/alignment?day_count=2&end_date=2024-03-04')).status).toBe(400);
   });
 
   test('refuses a reversed period', async ({ org }) => {

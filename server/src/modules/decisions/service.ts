@@ -1,11 +1,17 @@
-import { type Alignment, type AlignmentQuery, calculateAlignment } from '@throughline/domain/alignment';
+import {
+  type Alignment,
+  type AlignmentQuery,
+  calculateAlignment,
+  getAlignmentPeriod,
+} from '@throughline/domain/alignment';
 import { calculateRollup, deriveApproval } from '@throughline/domain/decisions';
 import { compact, keyBy, uniq } from 'es-toolkit';
 import { findRecords } from '../../resources/repository';
 import type { Resource } from '../../resources/resource';
 import type { TenantContext } from '../../services';
 import { getZonedDate } from '../../timeZones';
-import { findAlignmentDecisions, findInitiativeHours, replaceDecisionLinks } from './repository';
+import { replaceDecisionLinks } from './links';
+import { findAlignmentDecisions, findInitiativeHours } from './repository';
 
 export const decisionResource: Resource<'decision'> = {
   lockMode: 'exclusive',
@@ -30,16 +36,11 @@ export const decisionResource: Resource<'decision'> = {
   },
   prepareWrite: async ({ actor, organisation }, { previous, record, writtenAt }) =>
     deriveApproval(previous, record, actor.id, getZonedDate(new Date(writtenAt), organisation.time_zone)),
-  afterWrite: (context, { previous, current, record }) =>
-    replaceDecisionLinks(
-      context,
-      { decisionId: record.id },
-      previous?.initiative_ids,
-      current?.initiative_ids,
-    ),
+  afterWrite: (context, write) => replaceDecisionLinks(context, 'decision', write),
 };
 
-export async function getAlignment(context: TenantContext, period: AlignmentQuery): Promise<Alignment> {
+export async function getAlignment(context: TenantContext, query: AlignmentQuery): Promise<Alignment> {
   const decisions = await findAlignmentDecisions(context);
-  return calculateAlignment(decisions, await findInitiativeHours(context, period), context.currentDate);
+  const initiatives = await findInitiativeHours(context, getAlignmentPeriod(query, context.currentDate));
+  return calculateAlignment(decisions, initiatives, context.currentDate);
 }

@@ -5,7 +5,6 @@ import type { TenantContext } from '../../services';
 
 /** Columns of `initiatives` that summarise other tables, so that a Portfolio read needs no joins. */
 const SUMMARY_COLUMNS = {
-  decision_ids: sql`array(select decision_id from decision_links where initiative_id = initiatives.id order by 1)`,
   critical_issue_ids: sql`array(
     select id from issues
     where initiative_id = initiatives.id and severity = 'critical' and status = any(${OPEN_ISSUE_STATUSES})

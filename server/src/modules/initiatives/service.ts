@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 import { findRecords, getRecord } from '../../resources/repository';
 import type { Resource } from '../../resources/resource';
 import { validateCustomValues } from '../customFields/values';
-import { replaceDecisionLinks } from '../decisions/repository';
+import { replaceDecisionLinks } from '../decisions/links';
 import { refreshSpend } from '../indicators/service';
 import { assertEligibleMember } from '../members/service';
 import { createNotifications } from '../notifications/service';
@@ -59,13 +59,9 @@ export const initiativeResource: Resource<'initiative'> = {
       throw createLockedEntriesError(id);
   },
 
-  async afterWrite(context, { previous, current, record, hasChanged }) {
-    await replaceDecisionLinks(
-      context,
-      { initiativeId: record.id },
-      previous?.decision_ids,
-      current?.decision_ids,
-    );
+  async afterWrite(context, write) {
+    const { previous, current, hasChanged } = write;
+    await replaceDecisionLinks(context, 'initiative', write);
     if (previous && current && (hasChanged('budget') || hasChanged('spend_indicator_id')))
       await refreshSpend(context, current);
     if (current && hasChanged('owner_id')) {
