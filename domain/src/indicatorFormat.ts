@@ -2,6 +2,7 @@ import type { Indicator, Initiative } from './entities';
 import { formatCompactNumber, formatMoney, formatNumber } from './format';
 import { calculateBudgetShare } from './indicators';
 
+export const INDICATOR_KIND_LABELS = { KPI: 'Key performance indicator', KFI: 'Key financial indicator' };
 export const DIRECTION_LABELS = { higher: 'Higher is better', lower: 'Lower is better' };
 
 /** Intl accepts any three letters as a currency, so a code without a symbol, such as FTE, is treated as a word. */
@@ -47,10 +48,8 @@ export function describeBudgetShare(
   budget: number | null,
 ): ReturnType<typeof describeAttainment> {
   const percent = calculateBudgetShare(spend, budget);
-  if (percent === null) return { label: 'No budget set', percent, color: 'textMuted' };
-  return {
-    label: `${formatNumber(percent)}% of budget`,
-    percent,
-    color: percent > 100 ? 'error' : 'textMuted',
-  };
+  const isOverspent = budget !== null && spend > budget;
+  const color = isOverspent ? 'error' : 'textMuted';
+  if (percent === null) return { label: isOverspent ? 'Over budget' : 'No budget set', percent, color };
+  return { label: `${formatNumber(percent)}% of budget`, percent, color };
 }

@@ -47,7 +47,7 @@ export function calculateBudgetShare(spend: number | null, budget: number | null
 }
 
 /** The values that the spend indicator of `initiative` always has. */
-export function getSpendIndicatorValues(
+function getSpendIndicatorValues(
   initiative: Pick<Initiative, 'budget'>,
 ): Pick<Indicator, 'target' | 'higher_is_better'> {
   return { target: initiative.budget ?? 0, higher_is_better: false };
@@ -73,11 +73,26 @@ export function assertSpendIndicator(
   );
 }
 
-/** Returns the fields of `indicator` that follow from its latest value and from its initiative's budget. */
-export function deriveIndicatorFields(
+/** Checks the `changes` that produced `indicator`, where it is the spend indicator of `initiative`. */
+export function assertSpendIndicatorChanges(
   indicator: Indicator,
+  changes: Partial<Indicator>,
   initiative: Pick<Initiative, 'spend_indicator_id' | 'budget'> | undefined,
+): void {
+  if (initiative?.spend_indicator_id !== indicator.id) return;
+  assertSpendIndicator(indicator, indicator.initiative_id);
+  const { target } = getSpendIndicatorValues(initiative);
+  if ((changes.target ?? target) !== target)
+    throw createValidationError({ target: 'Change the initiative’s budget instead' });
+  if (changes.higher_is_better)
+    throw createValidationError({ higher_is_better: 'Lower is better for spend' });
+}
+
+/** Returns the fields of the spend indicator `indicator` that follow from the budget of `initiative`. */
+export function deriveSpendIndicatorFields(
+  indicator: Indicator,
+  initiative: Pick<Initiative, 'budget'>,
 ): Partial<Indicator> {
-  const spendValues = initiative?.spend_indicator_id === indicator.id && getSpendIndicatorValues(initiative);
-  return { ...spendValues, ...evaluateIndicator({ ...indicator, ...spendValues }) };
+  const values = getSpendIndicatorValues(initiative);
+  return { ...values, ...evaluateIndicator({ ...indicator, ...values }) };
 }

@@ -1,8 +1,7 @@
-import type { Indicator } from '@throughline/domain/entities';
+import type { Indicator, Initiative } from '@throughline/domain/entities';
 import {
   assertMeasurementDate,
-  assertSpendIndicator,
-  deriveIndicatorFields,
+  assertSpendIndicatorChanges,
   evaluateIndicator,
   sortMeasurements,
 } from '@throughline/domain/indicators';
@@ -25,14 +24,15 @@ function updateInitiative(draft: TableDraft, { id, initiative_id: initiativeId }
   }));
 }
 
+function findInitiativeBySpendIndicator({ tables }: TableDraft, indicatorId: string): Initiative | undefined {
+  return Object.values(tables.initiative).find((initiative) => initiative.spend_indicator_id === indicatorId);
+}
+
 export const indicatorRules: WriteRules = {
   indicator: {
-    validateWrite({ tables }, { record }) {
-      if (tables.initiative[record.initiative_id]?.spend_indicator_id === record.id)
-        assertSpendIndicator(record, record.initiative_id);
-    },
-    deriveFields: ({ tables }, { record }) =>
-      deriveIndicatorFields(record, tables.initiative[record.initiative_id]),
+    validateWrite: ({ tables }, { command, record }) =>
+      assertSpendIndicatorChanges(record, command.values, tables.initiative[record.initiative_id]),
+    deriveFields: (_draft, { record }) => evaluateIndicator(record),
     applyEffects: (draft, { record }) => updateInitiative(draft, record),
   },
   measurement: {
@@ -40,12 +40,20 @@ export const indicatorRules: WriteRules = {
       if (record.measured_on !== previous?.measured_on)
         assertMeasurementDate(record.measured_on, currentDate);
     },
+    // Offline, spend can be recorded for an indicator that is not loaded.
+    deriveFields: (draft, { record }) =>
+      record.initiative_id
+        ? {}
+        : { initiative_id: findInitiativeBySpendIndicator(draft, record.indicator_id)?.id },
     applyEffects(draft, { previous, record }) {
       const indicator = draft.tables.indicator[record.indicator_id];
+      if (!indicator) {
+        const initiativeId = findInitiativeBySpendIndicator(draft, record.indicator_id)?.id ?? '';
+        return draft.updateRecord('initiative', initiativeId, () => ({ actual_spend: record.value }));
+      }
       // A write before the latest date changes nothing, and the later measurements may not be loaded.
-      const latestDate = indicator?.latest_measured_on ?? '';
-      if (!indicator || [previous ?? record, record].every(({ measured_on: date }) => date < latestDate))
-        return;
+      const latestDate = indicator.latest_measured_on ?? '';
+      if ([previous ?? record, record].every(({ measured_on: date }) => date < latestDate)) return;
       const measurement = sortMeasurements(
         Object.values(draft.tables.measurement).filter((other) => other.indicator_id === indicator.id),
       ).at(-1);

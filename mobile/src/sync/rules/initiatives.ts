@@ -1,5 +1,5 @@
 import { listHealthCauseIds } from '@throughline/domain/healthReasons';
-import { assertSpendIndicator, deriveIndicatorFields } from '@throughline/domain/indicators';
+import { assertSpendIndicator, deriveSpendIndicatorFields } from '@throughline/domain/indicators';
 import { assertDateOrder, evaluateHealth, type HealthInput } from '@throughline/domain/initiatives';
 import { compact } from 'es-toolkit';
 import type { TableDraft } from '../TableDraft';
@@ -35,7 +35,7 @@ export const initiativeRules: WriteRules = {
         : { actual_spend: tables.indicator[indicatorId ?? '']?.latest_value ?? null },
     applyEffects(draft, { record }) {
       draft.updateRecord('indicator', record.spend_indicator_id ?? '', (indicator) =>
-        deriveIndicatorFields(indicator, record),
+        deriveSpendIndicatorFields(indicator, record),
       );
       updateHealth(draft, record.id);
     },

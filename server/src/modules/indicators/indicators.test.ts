@@ -91,7 +91,6 @@ describe('the spend indicator', () => {
     });
 
     await updateInitiative({ budget: 300 });
-    await org.leader.updateRecord('indicator', id, { target: 5 });
     expect(await getIndicator()).toMatchObject({ target: 300, is_target_met: false });
     await addMeasurement(450.5);
     expect(await getInitiative()).toMatchObject({ actual_spend: 450.5, health: 'green' });
@@ -100,6 +99,24 @@ describe('the spend indicator', () => {
     await updateInitiative({ spend_indicator_id: id });
     await org.leader.deleteRecord('indicator', id);
     expect(await getInitiative()).toMatchObject({ spend_indicator_id: null, actual_spend: null });
+  });
+
+  test('refuses a target other than the budget, and the other direction', async ({ org }) => {
+    const { id, updateInitiative } = await createIndicator(org, { kind: 'KFI' });
+    await updateInitiative({ spend_indicator_id: id });
+    for (const changes of [{ target: 5 }, { higher_is_better: true }]) {
+      const { status, body } = await org.leader.patch(`/indicators/${id}`, changes);
+      expect([status, Object.keys(body.field_errors)]).toEqual([400, Object.keys(changes)]);
+    }
+    expect((await org.leader.patch(`/indicators/${id}`, { name: 'Cost', target: 1000 })).status).toBe(200);
+  });
+
+  test("its unit follows the organisation's currency", async ({ org }) => {
+    const spend = await createIndicator(org, { kind: 'KFI', unit: 'EUR' });
+    await createIndicator(org, { kind: 'KFI', unit: 'EUR' });
+    await spend.updateInitiative({ spend_indicator_id: spend.id });
+    await org.admin.patch('/organisation', { currency: 'CHF' });
+    expect(await org.leader.listRecords('indicator')).toMatchObject([{ unit: 'CHF' }, { unit: 'EUR' }]);
   });
 
   test('must be and stay a KFI of the same initiative', async ({ org }) => {

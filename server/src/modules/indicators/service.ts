@@ -1,10 +1,11 @@
 import type { Initiative } from '@throughline/domain/entities';
 import {
   assertMeasurementDate,
-  assertSpendIndicator,
-  deriveIndicatorFields,
+  assertSpendIndicatorChanges,
+  deriveSpendIndicatorFields,
   evaluateIndicator,
 } from '@throughline/domain/indicators';
+import { sql } from 'kysely';
 import { getRecord, updateRows } from '../../resources/repository';
 import type { Resource } from '../../resources/resource';
 import type { TenantContext } from '../../services';
@@ -19,17 +20,22 @@ export async function refreshSpend(context: TenantContext, initiative: Initiativ
       context,
       'indicator',
       { id: indicator.id },
-      deriveIndicatorFields(indicator, initiative),
+      deriveSpendIndicatorFields(indicator, initiative),
     );
   }
   await refreshInitiativeSummaries(context, [initiative.id]);
 }
 
+/** Spend is compared with the budget, which is always in the organisation's currency. */
+export async function updateSpendUnits(context: TenantContext, currency: string): Promise<void> {
+  const isOutdated = sql<boolean>`unit <> ${currency} and id in (select spend_indicator_id from initiatives)`;
+  await updateRows(context, 'indicator', isOutdated, { unit: currency });
+}
+
 export const indicatorResource: Resource<'indicator'> = {
-  async prepareWrite(context, { record }) {
-    const initiative = await getRecord(context, 'initiative', record.initiative_id);
-    if (initiative.spend_indicator_id === record.id) assertSpendIndicator(record, initiative.id);
-    return deriveIndicatorFields(record, initiative);
+  async prepareWrite(context, { record, input }) {
+    assertSpendIndicatorChanges(record, input, await getRecord(context, 'initiative', record.initiative_id));
+    return evaluateIndicator(record);
   },
   afterWrite: (context, { record }) => refreshInitiativeSummaries(context, [record.initiative_id]),
 };
