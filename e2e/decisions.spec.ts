@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_DAY } from '@throughline/domain/dates';
 import {
   expectAccessible,
   fillDateField,
@@ -5,6 +6,7 @@ import {
   getVisibleText,
   selectMenuAction,
   selectOption,
+  waitUntilCached,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -81,6 +83,7 @@ test('the cause of a warning is two taps from the decision list', async ({ openA
     status: 'blocked',
     milestone_id: milestone.id,
   });
+  const issue = await createRecord('issue', { ...parent, severity: 'critical', owner_id: org.member.id });
   const kpi = await createRecord('indicator', { ...parent, name: 'Coverage' });
   const spend = await createRecord('indicator', { ...parent, kind: 'KFI', higher_is_better: false });
   await updateRecord('initiative', initiative.id, { spend_indicator_id: spend.id });
@@ -93,10 +96,11 @@ test('the cause of a warning is two taps from the decision list', async ({ openA
   await createRecord('task', { initiative_id: closedInitiative.id, status: 'blocked' });
 
   const page = await openApp(org.viewer, { path: '/portfolio?segment=decisions' });
-  await getButton(page, /^Test decision At risk/).click();
+  await getButton(page, /^Test decision Off track/).click();
   const items = page.getByTestId('attention-item');
-  await expect(items).toHaveCount(4);
+  await expect(items).toHaveCount(5);
   for (const [text, path] of [
+    [/Critical issue.*Test member/, `/issues/${issue.id}`],
     ['Shortlist is blocked', `/tasks/${task.id}`],
     ['Coverage is at 80% of target', `/indicators/${kpi.id}`],
     [/Pilot is [\d,]+ days late/, `/initiatives/${initiative.id}/board?milestoneId=${milestone.id}`],
@@ -108,10 +112,13 @@ test('the cause of a warning is two taps from the decision list', async ({ openA
   }
 
   await updateRecord('task', task.id, { status: 'in_progress' });
-  await expect(items).toHaveCount(3, REALTIME_TIMEOUT);
+  await expect(items).toHaveCount(4, REALTIME_TIMEOUT);
 });
 
-test('the alignment figures open their lists', async ({ openApp, org }) => {
+test('the alignment figures open their lists, and stay readable offline on a later day', async ({
+  openApp,
+  org,
+}) => {
   const { createRecord } = org.leader;
   const served = await createRecord('decision', { title: 'One platform', status: 'approved' });
   await createRecord('decision', { title: 'Offer repairs', status: 'approved' });
@@ -142,13 +149,20 @@ test('the alignment figures open their lists', async ({ openApp, org }) => {
   await selectOption(page, 'Status', 'Proposed');
   await expect(page.getByTestId('decision-card')).toHaveText([/^Second source/]);
   await expectAccessible(page);
+
+  await waitUntilCached(page, 'aligned_hours');
+  page.network.setOnline(false);
+  await page.clock.setSystemTime(Date.now() + 2 * MILLISECONDS_PER_DAY);
+  await page.reload();
+  await expect(getButton(page, /^75% of the hours/)).toBeVisible();
 });
 
 test('a decision is linked, approved and deleted offline', async ({ openApp, org }) => {
   const initiative = await org.admin.createRecord('initiative', { name: 'ERP rollout' });
   await org.admin.createRecord('task', { initiative_id: initiative.id, status: 'done' });
   const { id } = await org.leader.createRecord('decision');
-  const page = await openApp(org.leader, { path: `/decisions/${id}` });
+  const page = await openApp(org.leader, { path: '/portfolio?segment=decisions' });
+  await page.getByTestId('decision-card').click();
   await getButton(page, 'Link existing initiatives').click();
   await page.getByRole('checkbox', { name: 'ERP rollout' }).click();
 

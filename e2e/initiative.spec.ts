@@ -4,6 +4,7 @@ import {
   getButton,
   getVisibleText,
   selectMenuAction,
+  waitUntilCached,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -141,9 +142,9 @@ test('deletion states what it removes and offers to close instead; history recor
   await Promise.all([createChild('issue'), createChild('issue')]);
   await org.member.createRecord('time_entry', { task_id: task.id, work_date: '2026-01-05', hours: 1.5 });
   const page = await openApp(org.leader, { path: `${path}?segment=history` });
-  await page.getByRole('checkbox', { name: 'Hours' }).click();
+  await page.getByRole('checkbox', { name: 'Hours', exact: true }).click();
   await expect(page.getByTestId('activity-event')).toContainText(['Test member logged 1:30 on Test task']);
-  await page.getByRole('checkbox', { name: 'All changes' }).click();
+  await page.getByRole('checkbox', { name: 'All except hours' }).click();
   await selectMenuAction(page, 'Change status');
   await page.getByRole('radio', { name: 'On hold' }).click();
   await expect(getVisibleText(page, 'Status: Active → On hold')).toBeVisible();
@@ -159,4 +160,40 @@ test('deletion states what it removes and offers to close instead; history recor
   await getButton(page, 'Delete').click();
   await expect(page.getByRole('tab', { name: 'Portfolio' })).toBeVisible();
   await expect.poll(() => org.leader.listRecords('initiative')).toEqual([]);
+});
+
+test('offline, an initiative that was never opened takes its spend and can be deleted', async ({
+  openApp,
+  org,
+}) => {
+  const { id, createChild, getInitiative } = await createInitiative(org, { budget: 1000 });
+  const indicator = await createChild('indicator', { kind: 'KFI' });
+  await createChild('task');
+  await org.leader.updateRecord('initiative', id, { spend_indicator_id: indicator.id });
+  const page = await openApp(org.leader, { path: '/portfolio' });
+  await waitUntilCached(page, indicator.id);
+  page.network.setOnline(false);
+  await page.reload();
+  await page.getByTestId('initiative-card').click();
+  await getButton(page, 'Record spend').click();
+  await page.getByLabel('Total spend so far').fill('250');
+  await getButton(page, 'Save').click();
+  const spendCard = page.getByTestId('initiative-spend');
+  await expect(spendCard).toContainText(/25% of budget.*pending/);
+  page.network.setOnline(true);
+  await expect(spendCard).not.toContainText('pending');
+  expect(await getInitiative()).toMatchObject({ actual_spend: 250 });
+
+  page.network.setOnline(false);
+  await selectMenuAction(page, 'Delete initiative');
+  await expect(page.getByRole('alertdialog')).toContainText('1 task, all issues and 0 logged hours');
+  await getButton(page, 'Delete').click();
+  await expect(getVisibleText(page, 'No initiatives yet')).toBeVisible();
+});
+
+test('a passed end date leads a viewer to the remaining tasks', async ({ openApp, org }) => {
+  const { path } = await createInitiative(org, { start_date: '2024-01-01', end_date: '2024-03-01' });
+  const page = await openApp(org.viewer, { path });
+  await getButton(page, 'The end date has passed').click();
+  await expect(page).toHaveURL(`${path}/board`);
 });

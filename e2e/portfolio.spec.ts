@@ -62,13 +62,24 @@ test('the Portfolio lists the worst health first, and remembers and exports its 
   await expect(cards).toHaveCount(3);
 });
 
+test('a new initiative that the filters hide opens from its confirmation', async ({ openApp, org }) => {
+  await org.leader.createRecord('initiative');
+  const page = await openApp(org.leader, { path: '/portfolio' });
+  await selectOption(page, 'Status', 'Active');
+  await getButton(page, 'New initiative').click();
+  await page.getByLabel('Name', { exact: true }).fill('Nordic launch');
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Open').click();
+  await expect(page.getByRole('heading', { name: 'Nordic launch' })).toBeVisible();
+});
+
 test('a unit totals its descendants and opens into their initiatives', async ({ openApp, org }) => {
   await createPortfolio(org);
   const page = await openApp(org.viewer, { path: '/portfolio?segment=units' });
   const rows = page.getByTestId('unit-row');
   await expect(rows).toHaveText([
     /^Operations.*2 initiatives · €0 of €480K spent · 12 h logged/,
-    /^Logistics.*1 initiative · €0 of €380K spent/,
+    /Logistics.*1 initiative · €0 of €380K spent/,
     /^No org unit.*1 initiative/,
   ]);
   await expectAccessible(page);

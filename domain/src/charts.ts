@@ -37,7 +37,7 @@ export interface DateTick {
   format: 'day' | 'month' | 'monthYear';
 }
 
-export interface ChartInput {
+interface ChartInput {
   /** In any order. Points of one date keep their order. */
   points: readonly ChartPoint[];
   width: number;

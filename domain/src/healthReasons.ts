@@ -1,4 +1,7 @@
 import type { HealthReason, Indicator, Initiative, Issue } from './entities';
+import { truncateText } from './text';
+
+const MAX_CAUSE_NAME_LENGTH = 50;
 
 /** The records that health reasons point to, by id. A missing record gives a general sentence. */
 export interface HealthCauses {
@@ -22,6 +25,11 @@ export function listHealthCauseIds(
   );
 }
 
+/** Shortens the name of a record in a warning, so that the rest of the sentence stays in view. */
+export function truncateCauseName(name: string): string {
+  return truncateText(name, MAX_CAUSE_NAME_LENGTH);
+}
+
 /** Returns a reason in the users' words, such as "Contract coverage is at 80% of target". */
 export function describeHealthReason(
   { code, target_id: targetId = '' }: HealthReason,
@@ -37,7 +45,7 @@ export function describeHealthReason(
       return 'The end date has passed';
     case 'kpi_missed': {
       const { name = 'A KPI', attainment } = indicators[targetId] ?? {};
-      return attainment ? `${name} is at ${attainment}% of target` : `${name} misses its target`;
+      return `${truncateCauseName(name)} ${attainment ? `is at ${attainment}% of target` : 'misses its target'}`;
     }
     case 'tasks_overdue': {
       const { overdue_task_count: overdueCount, task_count: taskCount } = initiative;

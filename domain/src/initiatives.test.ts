@@ -51,6 +51,14 @@ test('each cause has its own sentence, with the red causes first', () => {
   ]);
 });
 
+test('a health reason shortens a long KPI name', () => {
+  const causes = { issues: {}, indicators: { kpi: { name: 'x'.repeat(120), attainment: 80 } } };
+  const counts = { task_count: 0, overdue_task_count: 0 };
+  expect(describeHealthReason({ code: 'kpi_missed', target_id: 'kpi' }, counts, causes)).toBe(
+    `${'x'.repeat(49)}… is at 80% of target`,
+  );
+});
+
 test.each([
   ['active', '2027-01-06', null, true],
   ['active', '2027-01-07', null, false],

@@ -24,7 +24,7 @@ export interface PortfolioFilters {
   custom?: CustomValues;
 }
 
-export interface UnitGroup {
+interface UnitGroup {
   /** Null for the initiatives that have no unit. */
   unit: OrgUnit | null;
   depth: number;

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { addDays, type CalendarDate, countDaysBetween, fromDayNumber, MILLISECONDS_PER_DAY } from './dates';
+import { type CalendarDate, countDaysBetween, type DateRange, getMonthRange } from './dates';
 
 /** Whole calendar months. Both dates are inclusive. */
 export interface TimelineWindow {
@@ -15,22 +15,17 @@ export interface TimelineSpan {
   isEndClipped: boolean;
 }
 
-function getMonthStart(date: CalendarDate, monthOffset: number): CalendarDate {
-  const timestamp = Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + monthOffset);
-  return fromDayNumber(timestamp / MILLISECONDS_PER_DAY);
-}
-
 /** Returns `monthCount` months around the month that lies `monthOffset` months after `currentDate`. */
 export function createTimelineWindow(
   currentDate: CalendarDate,
   monthCount: number,
   monthOffset: number,
 ): TimelineWindow {
-  const startDate = getMonthStart(currentDate, monthOffset - Math.floor((monthCount - 1) / 2));
+  const startDate = getMonthRange(currentDate, monthOffset - Math.floor((monthCount - 1) / 2)).start_date;
   return {
     startDate,
-    endDate: addDays(getMonthStart(startDate, monthCount), -1),
-    monthStarts: range(monthCount).map((index) => getMonthStart(startDate, index)),
+    endDate: getMonthRange(startDate, monthCount - 1).end_date,
+    monthStarts: range(monthCount).map((index) => getMonthRange(startDate, index).start_date),
   };
 }
 
@@ -46,7 +41,7 @@ export function getTimelinePercent(
 /** Clips the first `lengthPercent` of an inclusive date range to the window. Null where none of it is inside. */
 export function getTimelineSpan(
   timelineWindow: TimelineWindow,
-  { start_date: startDate, end_date: endDate }: { start_date: CalendarDate; end_date: CalendarDate },
+  { start_date: startDate, end_date: endDate }: DateRange,
   lengthPercent = 100,
 ): TimelineSpan | null {
   const dayCount = ((countDaysBetween(startDate, endDate) + 1) * lengthPercent) / 100;

@@ -64,9 +64,10 @@ export function formatFieldValue(
   if (!reference)
     return ENUM_LABELS[path]?.[value] ?? (dateSchema.safeParse(value).success ? formatDate(value) : value);
   const target = context.tables[reference.entityName][value];
-  return target
-    ? getRecordTitle(reference.entityName, target)
-    : `another ${ENTITY_LABELS[reference.entityName]}`;
+  if (target) return getRecordTitle(reference.entityName, target);
+  // These tables are always loaded in full.
+  const isDeleted = ['decision', 'initiative', 'org_unit'].includes(reference.entityName);
+  return `${isDeleted ? 'a deleted' : 'another'} ${ENTITY_LABELS[reference.entityName]}`;
 }
 
 /** Returns what a write contained: the text of a post or comment, or else one line per field. */

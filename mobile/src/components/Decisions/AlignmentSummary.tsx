@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { Alignment, AlignmentGaps } from '@throughline/domain/alignment';
 import { calculateProgress } from '@throughline/domain/initiatives';
 import type { ReactNode } from 'react';
-import { ALIGNMENT_GAP_NAMES, ALIGNMENT_GAP_TEXTS } from '../../utils/portfolioText';
 import { Card, Icon, Inline, Row, RowGroup, StackedBar, Text } from '../Common';
+import { ALIGNMENT_GAP_NAMES, ALIGNMENT_GAP_TEXTS } from './decisionText';
 
 export const ALIGNMENT_PERIODS = {
   month: { label: '4 weeks', dayCount: 28 },

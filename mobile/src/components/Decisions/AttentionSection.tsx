@@ -1,8 +1,7 @@
 import type { Initiative } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
-import { useAttentionItems } from '../../hooks/useAttentionItems';
-import { Card, Notice, QueryFallback, Row, RowGroup, Section } from '../Common';
-import { PagedItems } from './PagedItems';
+import { Card, Notice, PagedItems, QueryFallback, Row, RowGroup, Section } from '../Common';
+import { useAttentionItems } from './useAttentionItems';
 
 const PAGE_SIZE = 10;
 
@@ -20,6 +19,7 @@ export function AttentionSection({ initiatives }: { initiatives: readonly Initia
                   testID="attention-item"
                   title={text}
                   titleSize={14}
+                  showsFullText
                   subtitle={subtitle}
                   icon={icon}
                   iconColor={color}

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type Decision, DECISION_STATUSES, type DecisionStatus } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
-import { useDeleteDecision } from '../../hooks/useDeleteDecision';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useWrites } from '../../hooks/useSession';
 import { useShareFile } from '../../hooks/useShareFile';
 import { DECISION_STATUS_COLORS } from '../../theme/appearances';
 import { ActionMenu, IconButton, type MenuAction } from '../Common';
+import { describeDecisionDeletion } from './decisionText';
 
 const STATUS_ACTIONS: Record<DecisionStatus, Pick<MenuAction, 'label' | 'icon'>> = {
   proposed: { label: 'Mark as proposed', icon: 'lightbulb-outline' },
@@ -20,7 +21,7 @@ export function DecisionActions({ decision }: { decision: Decision }): ReactNode
   const navigation = useNavigation();
   const writes = useWrites();
   const shareFile = useShareFile();
-  const deleteDecision = useDeleteDecision();
+  const deleteDecision = useDeleteRecord('decision');
   const canEdit = useCanWrite('decision', 'update', decision);
   const reportAction: MenuAction = {
     label: 'Steering report (PDF)',
@@ -36,7 +37,7 @@ export function DecisionActions({ decision }: { decision: Decision }): ReactNode
     label: 'Delete decision',
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: () => deleteDecision(decision),
+    onPress: () => deleteDecision(decision.id, describeDecisionDeletion(decision)),
   };
   return (
     <>

@@ -3,10 +3,10 @@ import { isReviewOverdue } from '@throughline/domain/decisions';
 import type { Decision } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
 import { useCurrentDate } from '../../hooks/useSession';
-import { describeDecisionStatus, describeReviewDate } from '../../utils/portfolioText';
-import { Card, HealthBadge, IconLabel, PendingBadge, ProgressBar, Text } from '../Common';
+import { Card, IconLabel, ProgressBar, Text } from '../Common';
 import { CardTitle } from '../Portfolio/CardTitle';
-import { RollupLine } from '../Portfolio/RollupLine';
+import { RollupLine } from '../Portfolio/Rollup';
+import { describeDecisionStatus, describeReviewDate } from './decisionText';
 
 /** `decision` must come from `useDecisions`, which keeps its roll-up current. */
 export function DecisionCard({ decision }: { decision: Decision }): ReactNode {
@@ -19,10 +19,7 @@ export function DecisionCard({ decision }: { decision: Decision }): ReactNode {
       testID="decision-card"
       onPress={() => navigation.navigate('DecisionDetail', { decisionId: decision.id })}
     >
-      <CardTitle title={decision.title}>
-        <PendingBadge id={decision.id} />
-        <HealthBadge health={decision.health} />
-      </CardTitle>
+      <CardTitle recordId={decision.id} title={decision.title} health={decision.health} />
       <Text size={14} color="textMuted" numberOfLines={2}>
         {describeDecisionStatus(decision)}
       </Text>

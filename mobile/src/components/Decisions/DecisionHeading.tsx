@@ -3,8 +3,8 @@ import type { Decision } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
-import { describeDecisionStatus, describeReviewDate } from '../../utils/portfolioText';
 import { Inline, PendingBadge, Stack, Text } from '../Common';
+import { describeDecisionStatus, describeReviewDate } from './decisionText';
 
 export function DecisionHeading({ decision }: { decision: Decision }): ReactNode {
   const currentDate = useCurrentDate();

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Indicator, Initiative } from '@throughline/domain/entities';
 import { describeAttainment, formatIndicatorValue } from '@throughline/domain/indicatorFormat';
-import { getReportedHealth } from '@throughline/domain/portfolio';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { HealthBadge, IconLabel, Inline, PendingBadge, ProgressBar, Text, Touchable } from '../Common';
-import { InitiativeOwnerLine } from '../Portfolio/InitiativeOwnerLine';
+import { IconLabel, Inline, Text, Touchable } from '../Common';
+import { InitiativeSummary } from '../Portfolio/InitiativeSummary';
 
 interface LinkedInitiativeRowProps {
   initiative: Initiative;
@@ -22,15 +21,7 @@ export function LinkedInitiativeRow({ initiative, indicators = [] }: LinkedIniti
       onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}
       style={styles.row}
     >
-      <Inline align="flex-start">
-        <Text weight="semibold" numberOfLines={3} grow>
-          {initiative.name}
-        </Text>
-        <PendingBadge id={initiative.id} />
-        <HealthBadge health={getReportedHealth(initiative)} />
-      </Inline>
-      <InitiativeOwnerLine initiative={initiative} />
-      <ProgressBar percent={initiative.progress} />
+      <InitiativeSummary initiative={initiative} titleSize={16} />
       {indicators.map((indicator) => {
         const { label, color } = describeAttainment(indicator, initiative);
         return (

@@ -4,10 +4,9 @@ import { groupBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
-import { Button, Card, Inline, Notice, RowGroup, Section } from '../Common';
+import { Button, Card, Inline, Notice, PagedItems, RowGroup, Section } from '../Common';
 import { LinkedInitiativeRow } from './LinkedInitiativeRow';
 import { LinkInitiativesSheet } from './LinkInitiativesSheet';
-import { PagedItems } from './PagedItems';
 
 const PAGE_SIZE = 10;
 

@@ -27,17 +27,17 @@ export function ActivityRow({
           <Text size={14} weight="semibold">
             {tables.member[event.actor_id]?.display_name ?? 'Someone'}
           </Text>
-          {` ${action} `}
-          <Text size={14}>{subject}</Text>
+          {` ${action}`}
+          <Text size={14}>{subject && ` ${subject}`}</Text>
+          <Text size={12} color="textMuted">
+            {` · ${formatElapsedTime(event.created_at, now).replaceAll(' ', '\u00a0')}`}
+          </Text>
         </Text>
         {details.map((detail, index) => (
           <Text key={index} size={12} color="secondary">
             {detail}
           </Text>
         ))}
-        <Text size={12} color="textMuted">
-          {formatElapsedTime(event.created_at, now)}
-        </Text>
       </Stack>
     </Inline>
   );

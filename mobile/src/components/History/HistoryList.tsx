@@ -14,7 +14,7 @@ interface Category {
 
 /** Leaves out time entries, which outnumber every other kind of event. */
 const DEFAULT_CATEGORY: Category = {
-  label: 'All changes',
+  label: 'All except hours',
   entityNames: ['initiative', 'milestone', 'task', 'indicator', 'measurement', 'issue'],
 };
 const CATEGORIES: Category[] = [

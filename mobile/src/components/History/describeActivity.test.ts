@@ -65,3 +65,14 @@ test('time entries and measurements are described by their amounts', () => {
   );
   expect(sentence).toBe('recorded 64% for Coverage');
 });
+
+test('an edit beyond the truncation of a long text does not repeat the text', () => {
+  const text = 'x'.repeat(200);
+  const [, line] = describeEvent('task', 'update', { description: { old: text, new: `${text}y` } });
+  expect(line).toBe('Description: edited');
+});
+
+test('a link to a deleted record says so', () => {
+  const [, line] = describeEvent('initiative', 'update', { decision_ids: { old: ['deleted-id'], new: [] } });
+  expect(line).toBe('Linked decisions: removed a deleted decision');
+});

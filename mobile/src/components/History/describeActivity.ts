@@ -1,5 +1,5 @@
 import { type ActivityEvent, type ChecklistItem, getEntityDefinition } from '@throughline/domain/entities';
-import { formatDate } from '@throughline/domain/format';
+import { formatDate, joinDetails } from '@throughline/domain/format';
 import { formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import { truncateText } from '@throughline/domain/text';
@@ -11,7 +11,7 @@ const MAX_VALUE_LENGTH = 120;
 const CONTENT_PATH_PATTERN = /^(description|rationale|expected_outcome|checklist\.)/;
 const ACTION_VERBS = { create: 'created', update: 'changed', delete: 'deleted' };
 
-/** Reads as "<actor> <action> <subject>", with one line per changed field below. */
+/** Reads as "<actor> <action> <subject>", above one line for each field of an update. */
 interface ActivityDescription {
   action: string;
   subject: string;
@@ -35,8 +35,11 @@ function describeChange(context: FormatContext, event: ActivityEvent, path: stri
   if (path.startsWith('checklist.'))
     return describeChecklistChange(oldValue as ChecklistItem | null, newValue as ChecklistItem | null);
   if (event.action === 'create') return formatValue(newValue);
-  if (!Array.isArray(oldValue) || !Array.isArray(newValue))
-    return `${formatValue(oldValue)} → ${formatValue(newValue)}`;
+  if (!Array.isArray(oldValue) || !Array.isArray(newValue)) {
+    const [oldText, newText] = [oldValue, newValue].map(formatValue);
+    // Two long texts can differ only after the truncation.
+    return oldText === newText ? 'edited' : `${oldText} → ${newText}`;
+  }
   return Object.entries({ added: difference(newValue, oldValue), removed: difference(oldValue, newValue) })
     .flatMap(([verb, ids]) => (ids.length > 0 ? `${verb} ${formatValue(ids)}` : []))
     .join('; ');
@@ -45,9 +48,10 @@ function describeChange(context: FormatContext, event: ActivityEvent, path: stri
 function listChangeLines(context: FormatContext, event: ActivityEvent): string[] {
   if (event.action === 'delete') return [];
   const titleField = getEntityDefinition(event.entity_type).historyTitleField;
-  return Object.keys(event.changes)
+  const lines = Object.keys(event.changes)
     .filter((path) => event.action === 'update' || (path !== titleField && !CONTENT_PATH_PATTERN.test(path)))
     .map((path) => `${upperFirst(formatFieldLabel(context, path))}: ${describeChange(context, event, path)}`);
+  return event.action === 'create' ? compact([joinDetails(lines)]) : lines;
 }
 
 /** Time entries, measurements and submissions have no name, so their sentences name the amount or the week. */

@@ -8,7 +8,6 @@ import {
 import { isString, uniq } from 'es-toolkit';
 import { type Scope, useScope } from '../../hooks/useQueries';
 
-/** The server emits no activity events, so an event of any entity that has a history reloads them. */
 const ENTITIES_WITH_HISTORY = ENTITY_NAMES.filter((name) => getEntityDefinition(name).historyTitleField);
 
 function listChangedReferenceIds(events: readonly ActivityEvent[], targetName: EntityName): string[] {
@@ -22,7 +21,9 @@ function listChangedReferenceIds(events: readonly ActivityEvent[], targetName: E
 
 /** Loads pages of history, newest first, with the records that are needed to show names instead of ids. */
 export function useActivityEvents(filter: Filter<'activity_event'>, pageSize: number): Scope<ActivityEvent> {
-  const scope = useScope('activity_event', filter, { pageSize, refetchOn: ENTITIES_WITH_HISTORY });
+  // The server emits no activity events, so the events of the entities that they describe reload them.
+  const refetchOn = [filter.entity_type ?? ENTITIES_WITH_HISTORY].flat();
+  const scope = useScope('activity_event', filter, { pageSize, refetchOn });
   const events = scope.records;
   const { records: measurements } = useScope('measurement', {
     id: uniq(events.flatMap((event) => (event.entity_type === 'measurement' ? event.entity_id : []))),

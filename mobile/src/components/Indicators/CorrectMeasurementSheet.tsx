@@ -2,7 +2,7 @@ import type { Indicator, Measurement } from '@throughline/domain/entities';
 import { formatDate } from '@throughline/domain/format';
 import { formatIndicatorValue } from '@throughline/domain/indicatorFormat';
 import { type ReactNode, useState } from 'react';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useWrites } from '../../hooks/useSession';
 import { Button } from '../Common';
 import { MeasurementSheet } from './MeasurementSheet';
@@ -17,21 +17,9 @@ interface CorrectMeasurementSheetProps {
 export function CorrectMeasurementSheet({ indicator, ...props }: CorrectMeasurementSheetProps): ReactNode {
   const { id, version, value, measured_on: date } = props.measurement;
   const writes = useWrites();
-  const confirmAction = useConfirm();
+  const deleteMeasurement = useDeleteRecord('measurement');
   const [baseVersion] = useState(version);
-
-  async function deleteMeasurement(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this measurement?',
-      message: `${formatIndicatorValue(value, indicator.unit, { isExact: true })} on ${formatDate(date)}`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await writes.deleteRecord('measurement', id);
-    props.onClose();
-  }
-
+  const summary = `${formatIndicatorValue(value, indicator.unit, { isExact: true })} on ${formatDate(date)}`;
   return (
     <MeasurementSheet
       {...props}
@@ -44,7 +32,7 @@ export function CorrectMeasurementSheet({ indicator, ...props }: CorrectMeasurem
         variant="danger"
         icon="trash-can-outline"
         label="Delete measurement"
-        onPress={deleteMeasurement}
+        onPress={async () => (await deleteMeasurement(id, summary)) && props.onClose()}
       />
     </MeasurementSheet>
   );

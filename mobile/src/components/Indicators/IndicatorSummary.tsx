@@ -4,7 +4,7 @@ import { DIRECTION_LABELS, formatIndicatorValue } from '@throughline/domain/indi
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { Badge, Card, Inline, PropertyRow, RowGroup, Stack, Text } from '../Common';
+import { Card, PropertyRow, RowGroup, Stack, Text } from '../Common';
 import { IndicatorChart } from './IndicatorChart';
 import { IndicatorValue } from './IndicatorValue';
 
@@ -26,12 +26,7 @@ export function IndicatorSummary({ indicator, isSpend, children }: IndicatorSumm
         {indicator.name}
       </Text>
       <Card testID="indicator-summary">
-        <Inline align="flex-start">
-          <Stack grow>
-            <IndicatorValue indicator={indicator} isExact />
-          </Stack>
-          <Badge label={indicator.kind} />
-        </Inline>
+        <IndicatorValue indicator={indicator} isExact />
         <IndicatorChart indicator={indicator} isInteractive={indicator.latest_value !== null} />
       </Card>
       <RowGroup>

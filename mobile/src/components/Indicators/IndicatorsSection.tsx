@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { Badge, Button, Card, Inline, Notice, PendingBadge, QueryFallback, Section, Text } from '../Common';
+import { Badge, Button, Card, Inline, Notice, QueryFallback, Section, Text } from '../Common';
 import { IndicatorChart } from './IndicatorChart';
+import { IndicatorPendingBadge } from './IndicatorPendingBadge';
 import { IndicatorValue } from './IndicatorValue';
 
 function IndicatorCard({ indicator }: { indicator: Indicator }): ReactNode {
@@ -16,7 +17,7 @@ function IndicatorCard({ indicator }: { indicator: Indicator }): ReactNode {
         <Text numberOfLines={2} grow>
           {indicator.name}
         </Text>
-        <PendingBadge id={indicator.id} />
+        <IndicatorPendingBadge indicatorId={indicator.id} />
         <Badge label={indicator.kind} />
       </Inline>
       <IndicatorValue indicator={indicator} />

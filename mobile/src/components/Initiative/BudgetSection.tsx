@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
 import { Button, Card, Icon, Inline, ProgressBar, Section, Stat, Text } from '../Common';
+import { IndicatorPendingBadge } from '../Indicators/IndicatorPendingBadge';
 import { RecordSpendSheet } from './RecordSpendSheet';
 
 /** A larger amount would wrap in half the width of a small phone. */
@@ -14,13 +15,13 @@ const MAX_EXACT_AMOUNT = 10_000_000;
 function SpendSummary({ spend, budget }: { spend: number; budget: number }): ReactNode {
   const { currency } = useOrganisation();
   const { label, percent, color } = describeBudgetShare(spend, budget);
-  if (percent === null) return null;
   const isOverspent = spend > budget;
+  if (percent === null && !isOverspent) return null;
   return (
     <>
       <ProgressBar
         label="Budget used"
-        percent={percent}
+        percent={percent ?? 100}
         color={isOverspent ? color : 'primary'}
         showsPercent={false}
       />
@@ -58,6 +59,7 @@ export function BudgetSection({ initiative }: { initiative: Initiative }): React
           {indicatorId !== null && <Icon name="chevron-right" />}
         </Inline>
         {spend !== null && budget !== null && <SpendSummary spend={spend} budget={budget} />}
+        {indicatorId !== null && <IndicatorPendingBadge indicatorId={indicatorId} />}
       </Card>
       {canRecord && (
         <Button

@@ -1,15 +1,15 @@
 import type { Initiative } from '@throughline/domain/entities';
 import { formatHourTotal } from '@throughline/domain/format';
 import type { MemberHours } from '@throughline/domain/initiativeReports';
-import { type ReactNode, useState } from 'react';
-import { useCanWrite, useTable } from '../../hooks/useEntities';
+import type { ReactNode } from 'react';
+import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useReport } from '../../hooks/useQueries';
 import {
-  Button,
   Card,
   Icon,
   Inline,
   MemberAvatar,
+  PagedItems,
   ProgressBar,
   QueryFallback,
   Section,
@@ -18,7 +18,7 @@ import {
   Text,
 } from '../Common';
 
-const COLLAPSED_ROW_COUNT = 6;
+const PAGE_SIZE = 8;
 
 type Hours = Pick<Initiative, 'logged_hours' | 'estimate_hours'>;
 
@@ -35,51 +35,46 @@ function HoursBar({ hours, showsPercent }: { hours: Hours; showsPercent: boolean
   );
 }
 
+function MemberHoursRow({ hours }: { hours: MemberHours['items'][number] }): ReactNode {
+  const member = useEntity('member', hours.member_id);
+  return (
+    <Inline gap={12}>
+      {member ? <MemberAvatar memberId={member.id} size={28} /> : <Icon name="account-outline" size={28} />}
+      <Stack gap={4} grow>
+        <Inline>
+          <Text size={14} numberOfLines={1} grow>
+            {member?.display_name ?? 'Unassigned'}
+          </Text>
+          <Text size={14} color="textMuted">
+            {formatHourTotal(hours.logged_hours)}
+            {hours.estimate_hours > 0 && ` of ${formatHourTotal(hours.estimate_hours)}`}
+          </Text>
+        </Inline>
+        <HoursBar hours={hours} showsPercent={false} />
+      </Stack>
+    </Inline>
+  );
+}
+
 function MemberHoursCard({ initiativeId }: { initiativeId: string }): ReactNode {
-  const members = useTable('member');
-  const [isExpanded, setIsExpanded] = useState(false);
   const { data, ...status } = useReport<MemberHours>(
     `/initiatives/${initiativeId}/member-hours`,
     {},
     ['task', 'time_entry'],
     initiativeId,
   );
-  const items = data?.items ?? [];
-  const visibleItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
   return (
     <QueryFallback status={status} isCompact>
-      {items.length > 0 && (
-        <Card testID="member-hours" style={{ gap: 12 }}>
-          {visibleItems.map(({ member_id: memberId, ...hours }) => (
-            <Inline key={memberId} gap={12}>
-              {memberId ? (
-                <MemberAvatar memberId={memberId} size={28} />
-              ) : (
-                <Icon name="account-outline" size={28} />
-              )}
-              <Stack gap={4} grow>
-                <Inline>
-                  <Text size={14} numberOfLines={1} grow>
-                    {members[memberId ?? '']?.display_name ?? 'Unassigned'}
-                  </Text>
-                  <Text size={14} color="textMuted">
-                    {formatHourTotal(hours.logged_hours)}
-                    {hours.estimate_hours > 0 && ` of ${formatHourTotal(hours.estimate_hours)}`}
-                  </Text>
-                </Inline>
-                <HoursBar hours={hours} showsPercent={false} />
-              </Stack>
-            </Inline>
-          ))}
-          {visibleItems.length < items.length && (
-            <Button
-              variant="text"
-              label={`Show all ${items.length}`}
-              isCompact
-              onPress={() => setIsExpanded(true)}
-            />
+      {data && data.items.length > 0 && (
+        <PagedItems items={data.items} pageSize={PAGE_SIZE}>
+          {(visibleItems) => (
+            <Card testID="member-hours" style={{ gap: 12 }}>
+              {visibleItems.map((hours) => (
+                <MemberHoursRow key={hours.member_id} hours={hours} />
+              ))}
+            </Card>
           )}
-        </Card>
+        </PagedItems>
       )}
     </QueryFallback>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Text } from '../Common';
 import { DecisionLinks } from '../Decisions/DecisionLinks';
 import { IndicatorsSection } from '../Indicators/IndicatorsSection';
@@ -14,15 +14,17 @@ import { MilestonesSection } from './MilestonesSection';
 import { StatusUpdateSection } from './StatusUpdateSection';
 import { SummaryCard } from './SummaryCard';
 
-/** The header of a phone truncates a longer name, so the overview repeats it in full. */
-const MAX_HEADER_NAME_LENGTH = 22;
+/** For estimating whether the header truncates the name, which the overview then repeats in full. */
+const HEADER_WIDTHS = { controls: 156, character: 11 };
 
 export function InitiativeOverview({ initiative }: { initiative: Initiative }): ReactNode {
   const { id: initiativeId, name } = initiative;
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNameTruncated = name.length * HEADER_WIDTHS.character * fontScale > width - HEADER_WIDTHS.controls;
   return (
     <ScrollContent>
-      {name.length > MAX_HEADER_NAME_LENGTH && (
+      {isNameTruncated && (
         <Text size={18} weight="bold">
           {name}
         </Text>

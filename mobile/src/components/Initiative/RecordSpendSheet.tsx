@@ -1,8 +1,6 @@
 import type { Initiative } from '@throughline/domain/entities';
 import { assertMeasurementDate, createSpendIndicatorInput } from '@throughline/domain/indicators';
 import type { ReactNode } from 'react';
-import { ConnectionError } from '../../api/http';
-import { useEntity } from '../../hooks/useEntities';
 import { useCurrentDate, useOrganisation, useWrites } from '../../hooks/useSession';
 import { MeasurementSheet, type MeasurementValues } from '../Indicators/MeasurementSheet';
 
@@ -17,11 +15,8 @@ export function RecordSpendSheet({
   const writes = useWrites();
   const currentDate = useCurrentDate();
   const { currency } = useOrganisation();
-  const indicator = useEntity('indicator', initiative.spend_indicator_id);
 
   async function createSpendIndicator(): Promise<string> {
-    if (initiative.spend_indicator_id)
-      throw new ConnectionError(`spend indicator ${initiative.spend_indicator_id} is not loaded`);
     const id = await writes.createRecord('indicator', createSpendIndicatorInput(initiative, currency));
     await writes.updateRecord('initiative', initiative.id, { spend_indicator_id: id });
     return id;
@@ -30,7 +25,7 @@ export function RecordSpendSheet({
   async function recordSpend(values: MeasurementValues): Promise<void> {
     // Checked before the first write, so that a refused date leaves no indicator behind.
     assertMeasurementDate(values.measured_on, currentDate);
-    const indicatorId = indicator?.id ?? (await createSpendIndicator());
+    const indicatorId = initiative.spend_indicator_id ?? (await createSpendIndicator());
     await writes.createRecord('measurement', { ...values, indicator_id: indicatorId });
   }
 

@@ -4,7 +4,7 @@ import { isStatusUpdateDue } from '@throughline/domain/initiatives';
 import type { ReactNode } from 'react';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
-import { Button, Card, Notice, Section } from '../Common';
+import { Button, Section } from '../Common';
 import { LatestStatusUpdate } from './LatestStatusUpdate';
 
 export function StatusUpdateSection({ initiative }: { initiative: Initiative }): ReactNode {
@@ -13,14 +13,7 @@ export function StatusUpdateSection({ initiative }: { initiative: Initiative }):
   const isDue = isStatusUpdateDue(initiative, useCurrentDate());
   return (
     <Section title="Latest status update" detail={isDue ? 'Update due' : undefined}>
-      <LatestStatusUpdate
-        initiativeId={initiative.id}
-        emptyState={
-          <Card>
-            <Notice icon="bullhorn-outline" text="No status update yet." />
-          </Card>
-        }
-      />
+      <LatestStatusUpdate initiativeId={initiative.id} />
       {canPost && (
         <Button
           variant="outline"

@@ -5,10 +5,10 @@ import { isStatusUpdateDue } from '@throughline/domain/initiatives';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
-import { type HealthReasonItem, useHealthReasons } from '../../hooks/useHealthReasons';
 import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
 import { sizes } from '../../theme';
 import { Card, HealthBadge, Icon, Inline, MemberAvatar, ProgressBar, Stat, Text, Touchable } from '../Common';
+import { type HealthReasonItem, useHealthReasons } from './useHealthReasons';
 
 type Warning = Pick<HealthReasonItem, 'key' | 'text' | 'color' | 'openCause'>;
 
@@ -44,7 +44,7 @@ export function SummaryCard({ initiative }: { initiative: Initiative }): ReactNo
         <View style={styles.warnings}>
           {warnings.map(({ key, text, color, openCause }) => (
             <Touchable key={key} onPress={openCause} style={styles.warning}>
-              <Text size={14} color={color} numberOfLines={2} grow>
+              <Text size={14} color={color} grow>
                 {text}
               </Text>
               <Icon name="chevron-right" color={color} />

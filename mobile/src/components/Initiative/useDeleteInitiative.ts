@@ -3,9 +3,9 @@ import { formatCount } from '@throughline/domain/format';
 import type { DeletionSummary } from '@throughline/domain/initiativeReports';
 import { canDeleteTimeEntries, createLockedEntriesError } from '@throughline/domain/initiatives';
 import { ConnectionError, hasErrorCode } from '../../api/http';
-import { useCloseRecordScreens } from '../../hooks/useCloseRecordScreens';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useCurrentMember, useSession } from '../../hooks/useSession';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
+import { useCurrentMember, useIsOnline, useSession } from '../../hooks/useSession';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { showToast } from '../../utils/toast';
 
@@ -15,7 +15,8 @@ function describeDeletion(initiative: Initiative, summary: DeletionSummary | und
   const issues = summary ? formatCount(summary.issue_count, 'issue') : 'all issues';
   return (
     `This permanently removes “${initiative.name}” with ${formatCount(taskCount, 'task')}, ${issues} and ` +
-    `${formatCount(loggedHours, 'logged hour')}, as well as its milestones, indicators and posts.`
+    `${formatCount(loggedHours, 'logged hour')}, as well as its milestones, indicators and posts.` +
+    (summary?.has_locked_entries ? ' Some of those hours are in submitted timesheets.' : '')
   );
 }
 
@@ -24,9 +25,10 @@ export function useDeleteInitiative(onClosed?: () => void): (initiative: Initiat
   const { api, writes } = useSession();
   const actor = useCurrentMember();
   const confirmAction = useConfirm();
-  const closeRecordScreens = useCloseRecordScreens();
+  const deleteRecord = useDeleteRecord('initiative');
+  const isOnline = useIsOnline();
 
-  /** Resolves to undefined offline, and for an initiative whose create is still queued. */
+  /** Resolves to undefined on a connection error, and for an initiative whose create is still queued. */
   function fetchSummary(id: string): Promise<DeletionSummary | undefined> {
     return api.fetchJson<DeletionSummary>(`/initiatives/${id}/deletion-summary`).catch((error: unknown) => {
       if (error instanceof ConnectionError || hasErrorCode(error, 'not_found')) return undefined;
@@ -49,21 +51,14 @@ export function useDeleteInitiative(onClosed?: () => void): (initiative: Initiat
 
   return async (initiative) => {
     const { id, status } = initiative;
-    const summary = await fetchSummary(id);
+    const summary = isOnline ? await fetchSummary(id) : undefined;
     if (!canDeleteTimeEntries(actor, summary?.has_locked_entries ?? false))
       return explainLockedEntries(initiative);
-    const isConfirmed = await confirmAction({
-      title: 'Delete this initiative?',
-      message:
-        describeDeletion(initiative, summary) +
-        (summary?.has_locked_entries ? ' Some of those hours are in submitted timesheets.' : ''),
-      confirmLabel: 'Delete',
-      isDestructive: true,
-      alternative:
-        status === 'closed' ? undefined : { label: 'Close instead', onPress: () => closeInitiative(id) },
-    });
-    if (!isConfirmed) return;
-    await writes.deleteRecord('initiative', id);
-    closeRecordScreens(id);
+    const closeAction = { label: 'Close instead', onPress: () => closeInitiative(id) };
+    await deleteRecord(
+      id,
+      describeDeletion(initiative, summary),
+      status === 'closed' ? undefined : closeAction,
+    );
   };
 }

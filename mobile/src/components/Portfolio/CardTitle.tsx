@@ -1,14 +1,25 @@
+import type { Health } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
-import { Inline, Text } from '../Common';
+import { HealthBadge, Inline, PendingBadge, Stack, Text } from '../Common';
 
-/** The first line of a list card. Its children are the badges at the end. */
-export function CardTitle({ title, children }: { title: string; children: ReactNode }): ReactNode {
+interface CardTitleProps {
+  recordId: string;
+  title: string;
+  health: Health | null;
+  size?: 16 | 18;
+}
+
+/** The first line of the card of an initiative or a decision. */
+export function CardTitle({ recordId, title, health, size = 18 }: CardTitleProps): ReactNode {
   return (
     <Inline align="flex-start">
-      <Text size={18} weight="bold" numberOfLines={3} grow>
+      <Text size={size} weight="bold" numberOfLines={3} grow>
         {title}
       </Text>
-      {children}
+      <Stack gap={4} align="flex-end">
+        <HealthBadge health={health} />
+        <PendingBadge id={recordId} />
+      </Stack>
     </Inline>
   );
 }

@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
 import { formatShortDate } from '@throughline/domain/format';
 import { isStatusUpdateDue } from '@throughline/domain/initiatives';
-import { getReportedHealth, isMilestoneLate } from '@throughline/domain/portfolio';
+import { isMilestoneLate } from '@throughline/domain/portfolio';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useEntity } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
 import { ENTITY_ICONS } from '../../theme/appearances';
-import { Card, HealthBadge, IconLabel, Inline, PendingBadge, ProgressBar } from '../Common';
-import { CardTitle } from './CardTitle';
-import { InitiativeOwnerLine } from './InitiativeOwnerLine';
+import { Card, IconLabel, Inline } from '../Common';
+import { InitiativeSummary } from './InitiativeSummary';
 
 interface InitiativeProps {
   initiative: Initiative;
@@ -49,12 +48,7 @@ export const InitiativeCard = memo(function InitiativeCard({ initiative }: Initi
       testID="initiative-card"
       onPress={() => navigation.navigate('InitiativeDetail', { initiativeId: initiative.id })}
     >
-      <CardTitle title={initiative.name}>
-        <PendingBadge id={initiative.id} />
-        <HealthBadge health={getReportedHealth(initiative)} />
-      </CardTitle>
-      <InitiativeOwnerLine initiative={initiative} />
-      <ProgressBar percent={initiative.progress} />
+      <InitiativeSummary initiative={initiative} />
       <Inline gap={16} justify="space-between">
         <View>
           <NextMilestoneLabel initiative={initiative} />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useCanWrite } from '../../hooks/useEntities';
-import type { FilteredPortfolio } from '../../hooks/usePortfolio';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { Button, EmptyState } from '../Common';
+import type { FilteredPortfolio } from './useFilteredPortfolio';
 
 export function NoMatchState({
   title,

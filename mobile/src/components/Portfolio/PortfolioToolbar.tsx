@@ -5,13 +5,13 @@ import { isNil, omitBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useOrgUnitOptions } from '../../hooks/useOptions';
-import type { FilteredPortfolio } from '../../hooks/usePortfolio';
 import { useShareFile } from '../../hooks/useShareFile';
 import { createOptions } from '../../utils/options';
 import { ActionMenu, FilterBar, FilterChip, Inline, Stack } from '../Common';
 import { CustomFieldFilterChips } from '../CustomFields/CustomFieldFilterChips';
 import { HealthSummary } from './HealthSummary';
 import { MemberFilterChip } from './MemberFilterChip';
+import type { FilteredPortfolio } from './useFilteredPortfolio';
 
 function PortfolioMenu({ filters }: { filters: PortfolioFilters }): ReactNode {
   const navigation = useNavigation();

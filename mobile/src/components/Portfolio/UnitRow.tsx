@@ -1,11 +1,10 @@
 import { calculateRollup } from '@throughline/domain/decisions';
 import type { Initiative } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { sizes } from '../../theme';
-import { IconButton, Inline, ProgressBar, Stack, Text, Touchable } from '../Common';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconButton, Inline, ProgressBar, Text, Touchable } from '../Common';
 import { HealthCounts } from './HealthSummary';
-import { RollupLine } from './RollupLine';
+import { RollupLine } from './Rollup';
 
 const INDENT_WIDTH = 16;
 /** Deeper units share this indentation, so that their rows stay readable on a narrow phone. */
@@ -32,23 +31,14 @@ export function UnitRow({
   const rollup = calculateRollup(initiatives);
   const hasInitiatives = initiatives.length > 0;
   return (
-    <Inline
-      gap={0}
-      align="flex-start"
-      style={{ paddingLeft: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}
-    >
-      <Stack style={styles.toggle}>
-        {onToggle && (
-          <IconButton
-            icon={isCollapsed ? 'chevron-right' : 'chevron-down'}
-            label={`${isCollapsed ? 'Show' : 'Hide'} the units under ${name}`}
-            color="textMuted"
-            onPress={onToggle}
-          />
-        )}
-      </Stack>
-      <Touchable testID="unit-row" onPress={onPress} style={styles.content}>
-        <Inline>
+    <View>
+      <Touchable
+        testID="unit-row"
+        onPress={onPress}
+        style={[styles.content, { paddingLeft: (Math.min(depth, MAX_INDENT_DEPTH) + 1) * INDENT_WIDTH }]}
+      >
+        <Inline style={onToggle && styles.titleBesideToggle}>
+          {depth > 0 && <Icon name="subdirectory-arrow-right" size={16} />}
           <Text weight={depth === 0 ? 'semibold' : 'regular'} numberOfLines={2} grow>
             {name}
           </Text>
@@ -67,11 +57,22 @@ export function UnitRow({
           </>
         )}
       </Touchable>
-    </Inline>
+      {onToggle && (
+        <View style={styles.toggle}>
+          <IconButton
+            icon={isCollapsed ? 'chevron-down' : 'chevron-up'}
+            label={`${isCollapsed ? 'Show' : 'Hide'} the units under ${name}`}
+            color="textMuted"
+            onPress={onToggle}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  toggle: { width: sizes.touchTarget, marginHorizontal: -4 },
-  content: { flex: 1, gap: 4, paddingRight: 16, paddingVertical: 12 },
+  content: { gap: 4, paddingRight: 16, paddingVertical: 12 },
+  titleBesideToggle: { paddingRight: 32 },
+  toggle: { position: 'absolute', top: 0, right: 4 },
 });

@@ -2,12 +2,12 @@ import { sortInitiatives } from '@throughline/domain/portfolio';
 import type { ReactNode } from 'react';
 import { EmptyState, Notice } from '../../components/Common';
 import { DecisionCard } from '../../components/Decisions/DecisionCard';
+import { ALIGNMENT_GAP_NAMES, ALIGNMENT_GAP_TEXTS } from '../../components/Decisions/decisionText';
+import { useDecisions } from '../../components/Decisions/useDecisions';
 import { Header, List, Screen } from '../../components/Layout';
 import { InitiativeCard } from '../../components/Portfolio/InitiativeCard';
 import { useEntities } from '../../hooks/useEntities';
-import { useDecisions } from '../../hooks/usePortfolio';
 import type { ScreenProps } from '../../navigation/routes';
-import { ALIGNMENT_GAP_NAMES, ALIGNMENT_GAP_TEXTS } from '../../utils/portfolioText';
 
 export function AlignmentGapScreen({ route: { params } }: ScreenProps<'AlignmentGap'>): ReactNode {
   // A deep link can carry any string.

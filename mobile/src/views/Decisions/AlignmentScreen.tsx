@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import {
   Inline,
   Notice,
+  PagedItems,
   ProgressBar,
   QueryFallback,
   RowGroup,
@@ -17,10 +18,9 @@ import {
   Touchable,
 } from '../../components/Common';
 import { ALIGNMENT_PERIODS, AlignmentCard } from '../../components/Decisions/AlignmentSummary';
-import { PagedItems } from '../../components/Decisions/PagedItems';
+import { useAlignment } from '../../components/Decisions/useDecisions';
 import { Header, Screen, ScrollContent } from '../../components/Layout';
 import { useTable } from '../../hooks/useEntities';
-import { useAlignment } from '../../hooks/usePortfolio';
 import { createOptions } from '../../utils/options';
 
 type PeriodName = keyof typeof ALIGNMENT_PERIODS;

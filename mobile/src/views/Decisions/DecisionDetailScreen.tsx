@@ -2,16 +2,15 @@ import type { Decision } from '@throughline/domain/entities';
 import { sortInitiatives } from '@throughline/domain/portfolio';
 import type { ReactNode } from 'react';
 import { CommentThread } from '../../components/Comments/CommentThread';
-import { Card, Section, Skeleton, Text } from '../../components/Common';
+import { Card, PagedItems, Section, Skeleton, Text } from '../../components/Common';
 import { AttentionSection } from '../../components/Decisions/AttentionSection';
 import { DecisionActions } from '../../components/Decisions/DecisionActions';
 import { DecisionHeading } from '../../components/Decisions/DecisionHeading';
 import { LinkedInitiativesSection } from '../../components/Decisions/LinkedInitiativesSection';
-import { PagedItems } from '../../components/Decisions/PagedItems';
 import { HistorySection } from '../../components/History/HistorySection';
 import { LatestStatusUpdate } from '../../components/Initiative/LatestStatusUpdate';
 import { Header, RecordScreen, Screen, ScrollContent } from '../../components/Layout';
-import { RollupCard } from '../../components/Portfolio/RollupCard';
+import { RollupCard } from '../../components/Portfolio/Rollup';
 import { useScope } from '../../hooks/useQueries';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -69,7 +68,7 @@ function DecisionDetail({ decision }: { decision: Decision }): ReactNode {
           </Section>
         )}
         <CommentThread targetType="decision" targetId={decision.id} title="Discussion" />
-        <HistorySection filter={{ entity_id: decision.id }} />
+        <HistorySection filter={{ entity_type: 'decision', entity_id: decision.id }} />
       </ScrollContent>
     </Screen>
   );

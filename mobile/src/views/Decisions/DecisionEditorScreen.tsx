@@ -4,9 +4,10 @@ import { DECISION_STATUS_LABELS } from '@throughline/domain/labels';
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
+import { describeDecisionDeletion } from '../../components/Decisions/decisionText';
 import { DateField, EditorScreen, SelectField, TextField } from '../../components/Form';
 import { RecordScreen } from '../../components/Layout';
-import { useDeleteDecision } from '../../hooks/useDeleteDecision';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEntity } from '../../hooks/useEntities';
 import { useMemberOptions } from '../../hooks/useOptions';
 import { useCurrentMember, useWrites } from '../../hooks/useSession';
@@ -28,7 +29,7 @@ const FORM_FIELDS = [
 function DecisionForm({ decision }: { decision?: Decision }): ReactNode {
   const navigation = useNavigation();
   const writes = useWrites();
-  const deleteDecision = useDeleteDecision();
+  const deleteDecision = useDeleteRecord('decision');
   const sponsorOptions = useMemberOptions();
   const sponsor = useEntity('member', decision?.sponsor_id);
   const [newId] = useState(randomUUID);
@@ -50,7 +51,12 @@ function DecisionForm({ decision }: { decision?: Decision }): ReactNode {
       title={decision ? 'Edit decision' : 'New decision'}
       form={form}
       onSaved={decision ? undefined : openNewDecision}
-      deleteAction={decision && { label: 'Delete decision', onPress: () => deleteDecision(decision) }}
+      deleteAction={
+        decision && {
+          label: 'Delete decision',
+          onPress: () => deleteDecision(decision.id, describeDecisionDeletion(decision)),
+        }
+      }
     >
       <TextField control={control} name="title" label="Title" autoFocus={!decision} />
       <TextField

@@ -1,5 +1,5 @@
+import type { AlignmentGapName } from '../../components/Decisions/decisionText';
 import type { ScreenDefinition } from '../../navigation/routes';
-import type { AlignmentGapName } from '../../utils/portfolioText';
 import { AlignmentGapScreen } from './AlignmentGapScreen';
 import { AlignmentScreen } from './AlignmentScreen';
 import { DecisionDetailScreen } from './DecisionDetailScreen';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Indicator, Measurement } from '@throughline/domain/entities';
 import { formatNumber } from '@throughline/domain/format';
+import { INDICATOR_KIND_LABELS } from '@throughline/domain/indicatorFormat';
 import { sortMeasurements } from '@throughline/domain/indicators';
 import { type ReactNode, useState } from 'react';
 import { Button, EmptyState, GroupItem, IconButton, PendingBadge, Section } from '../../components/Common';
@@ -26,7 +27,7 @@ function IndicatorDetail({ indicator }: { indicator: Indicator }): ReactNode {
   const sheetProps = { isSpend, onClose: () => setSheet(null) };
   const createLabel = isSpend ? 'Record spend' : 'Add measurement';
   const header = (
-    <Header title="Indicator">
+    <Header title="Indicator" subtitle={INDICATOR_KIND_LABELS[indicator.kind]}>
       <PendingBadge id={id} />
       {canEdit && (
         <IconButton

@@ -1,12 +1,12 @@
 import type { Indicator } from '@throughline/domain/entities';
-import { DIRECTION_LABELS } from '@throughline/domain/indicatorFormat';
+import { DIRECTION_LABELS, INDICATOR_KIND_LABELS } from '@throughline/domain/indicatorFormat';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Notice, Section } from '../../components/Common';
 import { AmountField, DateField, EditorScreen, SegmentField, TextField } from '../../components/Form';
-import { useDeleteIndicator } from '../../components/Indicators/useDeleteIndicator';
 import { useIndicatorForm } from '../../components/Indicators/useIndicatorForm';
 import { RecordScreen } from '../../components/Layout';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useEntity } from '../../hooks/useEntities';
 import { useOrganisation } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,8 +14,8 @@ import { createOptions } from '../../utils/options';
 
 const KIND_OPTIONS = createOptions({ KPI: 'KPI', KFI: 'KFI' });
 const KIND_HINTS = {
-  KPI: 'Key performance indicator. Missing its target puts the initiative at risk.',
-  KFI: 'Key financial indicator. It does not change the initiative’s health.',
+  KPI: 'Missing its target puts the initiative at risk.',
+  KFI: 'It does not change the initiative’s health.',
 };
 
 function IndicatorForm({
@@ -26,7 +26,7 @@ function IndicatorForm({
   indicator?: Indicator;
 }): ReactNode {
   const { currency } = useOrganisation();
-  const deleteIndicator = useDeleteIndicator();
+  const deleteIndicator = useDeleteRecord('indicator');
   const initiative = useEntity('initiative', initiativeId);
   const form = useIndicatorForm(initiativeId, indicator);
   const { control } = form;
@@ -35,7 +35,16 @@ function IndicatorForm({
     <EditorScreen
       title={indicator ? 'Edit indicator' : 'New indicator'}
       form={form}
-      deleteAction={indicator && { label: 'Delete indicator', onPress: () => deleteIndicator(indicator) }}
+      deleteAction={
+        indicator && {
+          label: 'Delete indicator',
+          onPress: () =>
+            deleteIndicator(
+              indicator.id,
+              `This permanently removes “${indicator.name}” and all its measurements.`,
+            ),
+        }
+      }
     >
       <TextField control={control} name="name" label="Name" autoFocus={!indicator} />
       {indicator && indicator.id === initiative?.spend_indicator_id ? (
@@ -47,7 +56,7 @@ function IndicatorForm({
             name="kind"
             label="Kind"
             options={KIND_OPTIONS}
-            hint={KIND_HINTS[kind]}
+            hint={`${INDICATOR_KIND_LABELS[kind]}. ${KIND_HINTS[kind]}`}
           />
           <TextField
             control={control}

@@ -22,6 +22,7 @@ import { useCurrentDate, useCurrentMember, useOrganisation, useWrites } from '..
 import { useZodForm } from '../../hooks/useZodForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { createOptions, sortOptions } from '../../utils/options';
+import { showToast } from '../../utils/toast';
 
 const DEFAULT_DURATION_DAYS = 182;
 const FORM_FIELDS = [
@@ -44,6 +45,7 @@ function InitiativeForm({
   initiative?: Initiative;
   decisionId?: string;
 }): ReactNode {
+  const navigation = useNavigation();
   const writes = useWrites();
   const currentDate = useCurrentDate();
   const { currency } = useOrganisation();
@@ -56,16 +58,22 @@ function InitiativeForm({
     decision_ids: decisionId ? [decisionId] : [],
   };
   const initialValues = pick(initiative ?? newInitiative, FORM_FIELDS);
+  // The remembered filters of the Portfolio can hide the new initiative.
+  const announceCreation = (initiativeId: string): void =>
+    showToast('Initiative created', {
+      tone: 'success',
+      action: { label: 'Open', onPress: () => navigation.navigate('InitiativeDetail', { initiativeId }) },
+    });
   const form = useZodForm({
     schema: initiativeDefinition.createSchema,
     defaultValues: initialValues,
     onSubmit: (values, changes) =>
       initiative
         ? writes.updateRecord('initiative', initiative.id, changes, { baseVersion })
-        : writes.createRecord('initiative', values),
+        : writes.createRecord('initiative', values).then(announceCreation),
   });
   const { control } = form;
-  const deleteInitiative = useDeleteInitiative(useNavigation().goBack);
+  const deleteInitiative = useDeleteInitiative(navigation.goBack);
   const ownerOptions = useMemberOptions('leader');
   const owner = useEntity('member', initiative?.owner_id);
   const unitOptions = useOrgUnitOptions();

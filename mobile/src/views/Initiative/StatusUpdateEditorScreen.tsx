@@ -8,8 +8,8 @@ import { HealthBadge, Inline, Notice, ProgressBar, Skeleton, Stack, Text } from 
 import { MentionField } from '../../components/Feed/MentionField';
 import { EditorScreen } from '../../components/Form';
 import { createStatusUpdateDraft } from '../../components/Initiative/statusUpdateDraft';
+import { useHealthReasons } from '../../components/Initiative/useHealthReasons';
 import { RecordScreen } from '../../components/Layout';
-import { useHealthReasons } from '../../hooks/useHealthReasons';
 import { useReport } from '../../hooks/useQueries';
 import { useIsOnline, useWrites } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';

@@ -9,10 +9,10 @@ import {
 } from '../../components/Decisions/AlignmentSummary';
 import { DecisionCard } from '../../components/Decisions/DecisionCard';
 import { DecisionFilterBar } from '../../components/Decisions/DecisionFilterBar';
+import { useAlignment, useDecisions } from '../../components/Decisions/useDecisions';
 import { List } from '../../components/Layout';
 import { NoMatchState } from '../../components/Portfolio/PortfolioEmptyState';
 import { useCanWrite } from '../../hooks/useEntities';
-import { useAlignment, useDecisions } from '../../hooks/usePortfolio';
 import { usePreference } from '../../hooks/usePreference';
 import { ENTITY_ICONS } from '../../theme/appearances';
 

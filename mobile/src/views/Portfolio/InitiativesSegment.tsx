@@ -5,8 +5,8 @@ import { List } from '../../components/Layout';
 import { InitiativeCard } from '../../components/Portfolio/InitiativeCard';
 import { PortfolioEmptyState } from '../../components/Portfolio/PortfolioEmptyState';
 import { PortfolioToolbar } from '../../components/Portfolio/PortfolioToolbar';
+import { useFilteredPortfolio } from '../../components/Portfolio/useFilteredPortfolio';
 import { useCanWrite } from '../../hooks/useEntities';
-import { useFilteredPortfolio } from '../../hooks/usePortfolio';
 
 export function InitiativesSegment(): ReactNode {
   const navigation = useNavigation();

@@ -7,7 +7,7 @@ import { PortfolioEmptyState } from '../../components/Portfolio/PortfolioEmptySt
 import { PortfolioToolbar } from '../../components/Portfolio/PortfolioToolbar';
 import { TimelineHeader } from '../../components/Portfolio/TimelineHeader';
 import { TimelineLegend, TimelineRow } from '../../components/Portfolio/TimelineRow';
-import { useFilteredPortfolio } from '../../hooks/usePortfolio';
+import { useFilteredPortfolio } from '../../components/Portfolio/useFilteredPortfolio';
 import { usePreference } from '../../hooks/usePreference';
 import { useScope } from '../../hooks/useQueries';
 import { useCurrentDate } from '../../hooks/useSession';

@@ -5,7 +5,7 @@ import { EmptyState, Stack } from '../../components/Common';
 import { Header, List, RecordScreen, Screen } from '../../components/Layout';
 import { HealthSummary } from '../../components/Portfolio/HealthSummary';
 import { InitiativeCard } from '../../components/Portfolio/InitiativeCard';
-import { RollupCard } from '../../components/Portfolio/RollupCard';
+import { RollupCard } from '../../components/Portfolio/Rollup';
 import { useEntities, useEntity } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
 import type { ScreenProps } from '../../navigation/routes';

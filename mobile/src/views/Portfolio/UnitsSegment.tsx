@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Button, EmptyState, GroupItem } from '../../components/Common';
 import { List } from '../../components/Layout';
 import { HealthCounts } from '../../components/Portfolio/HealthSummary';
-import { RollupCard } from '../../components/Portfolio/RollupCard';
+import { RollupCard } from '../../components/Portfolio/Rollup';
 import { UnitRow } from '../../components/Portfolio/UnitRow';
 import { useCanWrite, useEntities } from '../../hooks/useEntities';
 import { usePreference } from '../../hooks/usePreference';

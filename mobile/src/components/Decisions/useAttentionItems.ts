@@ -2,18 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '@throughline/domain/dates';
 import type { Initiative } from '@throughline/domain/entities';
 import { formatCompactNumber, formatCount, joinDetails } from '@throughline/domain/format';
+import { truncateCauseName } from '@throughline/domain/healthReasons';
 import { calculateOverspend, isMilestoneLate } from '@throughline/domain/portfolio';
-import { truncateText } from '@throughline/domain/text';
 import { keyBy, sortBy } from 'es-toolkit';
-import { ENTITY_ICONS, TASK_STATUS_APPEARANCES } from '../theme/appearances';
-import { useTable } from './useEntities';
-import { type HealthReasonItem, useHealthReasons } from './useHealthReasons';
-import { type QueryStatus, useScope } from './useQueries';
-import { useCurrentDate, useOrganisation } from './useSession';
-
-// Longer text would push the problem or the member's name out of a row on a narrow phone.
-const MAX_TITLE_LENGTH = 50;
-const MAX_INITIATIVE_NAME_LENGTH = 36;
+import { useTable } from '../../hooks/useEntities';
+import { type QueryStatus, useScope } from '../../hooks/useQueries';
+import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
+import { ENTITY_ICONS, TASK_STATUS_APPEARANCES } from '../../theme/appearances';
+import { type HealthReasonItem, useHealthReasons } from '../Initiative/useHealthReasons';
 
 interface AttentionItem extends Pick<HealthReasonItem, 'key' | 'text' | 'icon' | 'color' | 'openCause'> {
   /** The initiative and the responsible member. */
@@ -40,19 +36,19 @@ export function useAttentionItems(linkedInitiatives: readonly Initiative[]): {
     memberId: string | null | undefined = initiativesById[initiativeId]?.owner_id,
   ): string {
     return joinDetails([
-      truncateText(initiativesById[initiativeId]?.name ?? '', MAX_INITIATIVE_NAME_LENGTH),
-      memberId ? membersById[memberId]?.display_name : 'Unassigned',
+      truncateCauseName(initiativesById[initiativeId]?.name ?? ''),
+      truncateCauseName(membersById[memberId ?? '']?.display_name ?? 'Unassigned'),
     ]);
   }
 
   const reasonItems = useHealthReasons(initiatives).map((reason): AttentionItem => ({
     ...reason,
-    subtitle: describeSource(reason.initiative.id),
+    subtitle: describeSource(reason.initiativeId, reason.ownerId),
   }));
   const taskItems = tasks.records.map((task): AttentionItem => ({
     ...TASK_STATUS_APPEARANCES.blocked,
     key: task.id,
-    text: `${truncateText(task.title, MAX_TITLE_LENGTH)} is blocked`,
+    text: `${truncateCauseName(task.title)} is blocked`,
     subtitle: describeSource(task.initiative_id, task.assignee_id),
     openCause: () => navigation.navigate('TaskDetail', { taskId: task.id }),
   }));
@@ -62,7 +58,7 @@ export function useAttentionItems(linkedInitiatives: readonly Initiative[]): {
       key: id,
       icon: ENTITY_ICONS.milestone,
       color: 'warning',
-      text: `${truncateText(title, MAX_TITLE_LENGTH)} is ${formatCount(countDaysBetween(due, currentDate), 'day')} late`,
+      text: `${truncateCauseName(title)} is ${formatCount(countDaysBetween(due, currentDate), 'day')} late`,
       subtitle: describeSource(initiativeId),
       openCause: () =>
         taskCount > 0

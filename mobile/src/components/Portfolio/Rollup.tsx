@@ -1,10 +1,18 @@
-import { calculateRollup } from '@throughline/domain/decisions';
+import { calculateRollup, type Rollup } from '@throughline/domain/decisions';
 import type { Initiative } from '@throughline/domain/entities';
-import { formatCompactNumber, formatHourTotal } from '@throughline/domain/format';
+import { formatCompactNumber, formatCount, formatHourTotal } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
 import { useOrganisation } from '../../hooks/useSession';
-import { describeBudget } from '../../utils/portfolioText';
 import { Card, HealthBadge, Inline, ProgressBar, Stat, Text } from '../Common';
+
+/** The words that follow the amount spent, such as "of €1.4M spent". */
+export function describeBudget(
+  { total_budget: budget, actual_spend: spend }: Rollup,
+  currency: string,
+): { label: string; isExceeded: boolean } {
+  if (budget === 0) return { label: 'spent, no budget', isExceeded: false };
+  return { label: `of ${formatCompactNumber(budget, currency)} spent`, isExceeded: spend > budget };
+}
 
 interface RollupCardProps {
   title: string;
@@ -40,5 +48,31 @@ export function RollupCard({ title, initiatives, badge }: RollupCardProps): Reac
         <Stat value={formatHourTotal(rollup.logged_hours)} label="logged" />
       </Inline>
     </Card>
+  );
+}
+
+/** "3 initiatives · €610K of €1.4M spent · 1,265 h logged". */
+export function RollupLine({
+  rollup,
+  initiativeCount,
+}: {
+  rollup: Rollup;
+  initiativeCount: number;
+}): ReactNode {
+  const { currency } = useOrganisation();
+  const { label, isExceeded } = describeBudget(rollup, currency);
+  return (
+    <Text size={12} color="textMuted">
+      {formatCount(initiativeCount, 'initiative')}
+      {(rollup.total_budget > 0 || rollup.actual_spend > 0) && (
+        <>
+          {' · '}
+          <Text size={12} color={isExceeded ? 'error' : 'textMuted'}>
+            {`${formatCompactNumber(rollup.actual_spend, currency)} ${label}`}
+          </Text>
+        </>
+      )}
+      {` · ${formatHourTotal(rollup.logged_hours)} logged`}
+    </Text>
   );
 }

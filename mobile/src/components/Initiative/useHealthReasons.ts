@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { HealthReason, Initiative } from '@throughline/domain/entities';
 import {
   describeHealthReason,
@@ -6,11 +6,11 @@ import {
   listHealthCauseIds,
 } from '@throughline/domain/healthReasons';
 import { canManageInitiative } from '@throughline/domain/permissions';
-import type { ColorName } from '../theme';
-import { ENTITY_ICONS, HEALTH_APPEARANCES, type IconName } from '../theme/appearances';
-import { useTable } from './useEntities';
-import { useScope } from './useQueries';
-import { useCurrentMember } from './useSession';
+import { useTable } from '../../hooks/useEntities';
+import { useScope } from '../../hooks/useQueries';
+import { useCurrentMember } from '../../hooks/useSession';
+import type { ColorName } from '../../theme';
+import { ENTITY_ICONS, HEALTH_APPEARANCES, type IconName } from '../../theme/appearances';
 
 const REASON_ICONS: Record<HealthReason['code'], IconName> = {
   critical_issue: ENTITY_ICONS.issue,
@@ -21,8 +21,9 @@ const REASON_ICONS: Record<HealthReason['code'], IconName> = {
 
 export interface HealthReasonItem {
   key: string;
-  code: HealthReason['code'];
-  initiative: Initiative;
+  initiativeId: string;
+  /** The owner of the critical issue, or else of the initiative. */
+  ownerId: string;
   text: string;
   icon: IconName;
   color: ColorName;
@@ -32,6 +33,7 @@ export interface HealthReasonItem {
 /** Lists the health reasons of `initiatives`, and loads the issues and indicators that they name. */
 export function useHealthReasons(initiatives: readonly Initiative[]): HealthReasonItem[] {
   const navigation = useNavigation();
+  const isInitiativeOpen = useRoute().name === 'InitiativeDetail';
   const actor = useCurrentMember();
   useScope('issue', { id: listHealthCauseIds(initiatives, 'critical_issue') });
   useScope('indicator', { id: listHealthCauseIds(initiatives, 'kpi_missed') });
@@ -47,17 +49,18 @@ export function useHealthReasons(initiatives: readonly Initiative[]): HealthReas
       case 'tasks_overdue':
         return navigation.navigate('Board', { ...params, due: 'overdue' });
       case 'end_date_passed':
+        if (!isInitiativeOpen) return navigation.navigate('InitiativeDetail', params);
         return canManageInitiative({ actor, initiativeOwnerId: initiative.owner_id })
           ? navigation.navigate('InitiativeEditor', params)
-          : navigation.navigate('InitiativeDetail', params);
+          : navigation.navigate('Board', params);
     }
   }
 
   return initiatives.flatMap((initiative) =>
     initiative.health_reasons.map((reason) => ({
       key: `${reason.code}:${reason.target_id ?? initiative.id}`,
-      code: reason.code,
-      initiative,
+      initiativeId: initiative.id,
+      ownerId: causes.issues[reason.target_id ?? '']?.owner_id ?? initiative.owner_id,
       text: describeHealthReason(reason, initiative, causes),
       icon: REASON_ICONS[reason.code],
       color: HEALTH_APPEARANCES[HEALTH_BY_REASON_CODE[reason.code]].color,

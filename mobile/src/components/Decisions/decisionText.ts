@@ -1,16 +1,10 @@
 import type { AlignmentGaps } from '@throughline/domain/alignment';
 import type { CalendarDate } from '@throughline/domain/dates';
-import { hasApproval, isReviewOverdue, type Rollup } from '@throughline/domain/decisions';
+import { hasApproval, isReviewOverdue } from '@throughline/domain/decisions';
 import type { Decision } from '@throughline/domain/entities';
-import {
-  formatCompactNumber,
-  formatCount,
-  formatDate,
-  formatShortDate,
-  joinDetails,
-} from '@throughline/domain/format';
+import { formatCount, formatDate, formatShortDate, joinDetails } from '@throughline/domain/format';
 import { DECISION_STATUS_LABELS } from '@throughline/domain/labels';
-import { ENTITY_ICONS, type IconName } from '../theme/appearances';
+import { ENTITY_ICONS, type IconName } from '../../theme/appearances';
 
 export type AlignmentGapName = keyof AlignmentGaps;
 
@@ -63,11 +57,6 @@ export function describeReviewDate(decision: Decision, currentDate: CalendarDate
   return decision.review_date && `${prefix} ${formatShortDate(decision.review_date, currentDate)}`;
 }
 
-/** The words that follow the amount spent, such as "of €1.4M spent". */
-export function describeBudget(
-  { total_budget: budget, actual_spend: spend }: Rollup,
-  currency: string,
-): { label: string; isExceeded: boolean } {
-  if (budget === 0) return { label: 'spent, no budget', isExceeded: false };
-  return { label: `of ${formatCompactNumber(budget, currency)} spent`, isExceeded: spend > budget };
+export function describeDecisionDeletion({ title }: Decision): string {
+  return `“${title}” and its discussion are removed for everyone. Its initiatives are kept.`;
 }
