@@ -38,6 +38,13 @@ function findPosition(
     : calculatePosition(maxBy(positions, identity) ?? null, null);
 }
 
+function markEntriesOfDeletedTask(draft: TableDraft, task: Task): void {
+  for (const entry of Object.values(draft.tables.time_entry)) {
+    if (entry.task_id === task.id)
+      draft.setRecord('time_entry', { ...entry, task_title: task.title, is_task_deleted: true });
+  }
+}
+
 export const taskRules: WriteRules = {
   task: {
     validateWrite({ tables }, { previous, record }) {
@@ -58,6 +65,7 @@ export const taskRules: WriteRules = {
         : record.position,
     }),
     applyEffects(draft, { previous, current, record }) {
+      if (!current) markEntriesOfDeletedTask(draft, record);
       const countOverdue = (task: Task | null): number =>
         task && isTaskOverdue(task, draft.currentDate) ? 1 : 0;
       const overdueDelta = countOverdue(current) - countOverdue(previous);

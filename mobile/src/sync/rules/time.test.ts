@@ -51,18 +51,28 @@ test.each([
 });
 
 test.each([
-  [{ kind: 'create', recordId: 'new', values: { work_date: '2027-01-10' } }, true],
-  [{ kind: 'create', recordId: 'new', values: { work_date: '2027-01-11' } }, false],
-  [{ kind: 'update', recordId: ENTRY.id, values: { hours: 1 } }, true],
-  [{ kind: 'update', recordId: LATER_ENTRY.id, values: { hours: 1 } }, false],
-  [{ kind: 'update', recordId: LATER_ENTRY.id, values: { work_date: '2027-01-11' } }, true],
-  [{ kind: 'delete', recordId: 'deleted', values: {} }, true],
-  [{ kind: 'update', entityName: 'task', recordId: 'task', values: { status: 'done' } }, false],
-])('a submission depends on %j: %s', (command, expectedResult) => {
+  ['create', 'new', { work_date: '2027-01-10' }, true],
+  ['create', 'new', { work_date: '2027-01-11' }, false],
+  ['update', ENTRY.id, { hours: 1 }, true],
+  ['update', ENTRY.id, { work_date: '2027-01-11' }, true],
+  ['delete', ENTRY.id, {}, true],
+  ['update', LATER_ENTRY.id, { work_date: '2027-01-10' }, true],
+  ['update', LATER_ENTRY.id, { work_date: '2027-01-12' }, false],
+  ['delete', LATER_ENTRY.id, {}, false],
+])('a submission depends on a queued %s of %s with %j: %s', (kind, recordId, values, expectedResult) => {
+  const draft = createDraft();
+  const confirmedEntry = draft.tables.time_entry[recordId];
+  const command = { kind, entityName: 'time_entry', recordId, memberId: 'alex', values };
+  applyCommand(draft, command);
   const { dependsOnCommand } = timeRules.timesheet_submission;
-  expect(
-    dependsOnCommand(createDraft(), { current: SUBMISSION }, { entityName: 'time_entry', ...command }),
-  ).toBe(expectedResult);
+  expect(dependsOnCommand(draft, { current: SUBMISSION }, command, confirmedEntry)).toBe(expectedResult);
+});
+
+test('a queued delete of a task marks its entries, so that the Timesheet offers no new ones', () => {
+  const draft = createDraft();
+  draft.setRecord('task', { id: 'task', title: 'Renamed' });
+  applyCommand(draft, { kind: 'delete', entityName: 'task', recordId: 'task', values: {} });
+  expect(draft.tables.time_entry.entry).toMatchObject({ task_title: 'Renamed', is_task_deleted: true });
 });
 
 test('a queued entry of a task that is not stored takes its title from another entry', () => {

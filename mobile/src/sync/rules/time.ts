@@ -1,4 +1,4 @@
-import { getWeekStart } from '@throughline/domain/dates';
+import type { TimeEntry } from '@throughline/domain/entities';
 import {
   assertNotSubmitted,
   assertWeeksUnlocked,
@@ -26,13 +26,12 @@ export const timeRules: WriteRules = {
     validateWrite({ tables }, { current }) {
       if (current) assertNotSubmitted(current, Object.values(tables.timesheet_submission));
     },
-    dependsOnCommand({ tables }, { current: submission }, { entityName, kind, recordId, values }) {
+    // Only the confirmed record still has the earlier date of an entry whose delete or move is queued.
+    dependsOnCommand({ tables }, { current: submission }, { entityName, recordId }, confirmedRecord) {
       if (!submission || entityName !== 'time_entry') return false;
-      if (kind === 'create') return getWeekStart(String(values.work_date)) === submission.week_start;
-      const entry = tables.time_entry[recordId];
-      // The draft no longer holds the earlier date of a deleted or moved entry, which may have been in this week.
-      if (!entry || 'work_date' in values) return true;
-      return Boolean(findSubmission([submission], entry.member_id, entry.work_date));
+      return compact([tables.time_entry[recordId], confirmedRecord as TimeEntry | undefined]).some((entry) =>
+        findSubmission([submission], entry.member_id, entry.work_date),
+      );
     },
     deriveFields: (_draft, { command }) => ({ submitted_at: command.updatedAt }),
     applyEffects(draft, { current, record: submission }) {
