@@ -24,6 +24,7 @@ test.each([
   ['1.75h', 105],
   ['4.1', 246],
   [':45', 45],
+  ['01:29:41', 90],
   [',5', 30],
 ])('%s is %i minutes', (input, expectedMinutes) => {
   expect(parseDurationMinutes(input)).toEqual({ isValid: true, value: expectedMinutes });

@@ -4,7 +4,7 @@ export const MINUTES_PER_DAY = 24 * 60;
 
 const DECIMAL_HOURS_PATTERN = /^(\d+[.,]?\d*|[.,]\d+) ?(?:h|hrs?|hours?)?$/;
 const MINUTES_PATTERN = /^(\d+) ?(?:m|mins?|minutes?)$/;
-const CLOCK_PATTERN = /^(\d*):(\d{2})(?::00)? ?h?$/;
+const CLOCK_PATTERN = /^(\d*):(\d{2})(?::([0-5]\d))? ?h?$/;
 const HOURS_AND_MINUTES_PATTERN = /^(\d+) ?(?:h|hrs?|hours?) ?(\d{1,2}) ?(?:m|mins?|minutes?)?$/;
 
 export function toMinutes(hours: number): number {
@@ -26,7 +26,7 @@ export function formatHours(hours: number): string {
   return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
 }
 
-/** Parses `1.5`, `1,5`, `1:30`, `1h 30m`, `1h30` or `90m`. The caller's schema checks the range. */
+/** Parses `1.5`, `1,5`, `1:30`, `1:30:15`, `1h 30m`, `1h30` or `90m`. The caller's schema checks the range. */
 export function parseDurationMinutes(input: string): ParseResult<number> {
   const text = input.normalize('NFKC').trim().toLowerCase().replace(/\s+/g, ' ');
   if (/^[-−]/.test(text)) return { isValid: false, message: 'A duration cannot be negative' };
@@ -41,5 +41,5 @@ export function parseDurationMinutes(input: string): ParseResult<number> {
   if (!match) return { isValid: false, message: 'Enter a duration such as 1:30, 1.5 or 90m' };
   const minutes = Number(match[2]);
   if (minutes > 59) return { isValid: false, message: 'Minutes must be between 0 and 59' };
-  return { isValid: true, value: Number(match[1]) * 60 + minutes };
+  return { isValid: true, value: Number(match[1]) * 60 + minutes + Math.round(Number(match[3] ?? 0) / 60) };
 }
