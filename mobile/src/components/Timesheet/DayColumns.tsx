@@ -7,7 +7,7 @@ import { Inline, Text, type TextProps } from '../Common';
 import { usePagePadding } from '../Layout';
 
 const COLUMN_INSET = 6;
-const MAX_PAGE_PADDING = 8;
+export const TIMESHEET_PADDING = 8;
 const MIN_REGULAR_WIDTH = 360;
 
 export function useHasNarrowColumns(): boolean {
@@ -17,7 +17,7 @@ export function useHasNarrowColumns(): boolean {
 /** Returns a page padding that leaves each of the seven columns a full touch target, down to a width of 320. */
 export function useGridPadding(): number {
   const spareWidth = useWindowDimensions().width - 7 * sizes.touchTarget - 2 * COLUMN_INSET;
-  return usePagePadding(clamp(spareWidth / 2, 0, MAX_PAGE_PADDING));
+  return usePagePadding(clamp(spareWidth / 2, 0, TIMESHEET_PADDING));
 }
 
 /** The seven columns that the day header, each row and the totals share. */

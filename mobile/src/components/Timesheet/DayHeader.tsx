@@ -4,11 +4,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCurrentDate } from '../../hooks/useSession';
 import { colors, radii } from '../../theme';
-import { ColumnText, DayColumns, useHasNarrowColumns } from './DayColumns';
+import { ColumnText, DayColumns, useGridPadding, useHasNarrowColumns } from './DayColumns';
 
 export function DayHeader({ weekStart }: { weekStart: CalendarDate }): ReactNode {
   const currentDate = useCurrentDate();
   const hasNarrowColumns = useHasNarrowColumns();
+  const gridPadding = useGridPadding();
   function renderDay(date: CalendarDate): ReactNode {
     const isToday = date === currentDate;
     return (
@@ -22,7 +23,11 @@ export function DayHeader({ weekStart }: { weekStart: CalendarDate }): ReactNode
       </View>
     );
   }
-  return <DayColumns weekStart={weekStart} renderDay={renderDay} />;
+  return (
+    <View style={{ paddingHorizontal: gridPadding, paddingBottom: 8 }}>
+      <DayColumns weekStart={weekStart} renderDay={renderDay} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ day: { paddingVertical: 4, borderRadius: radii.card } });

@@ -8,8 +8,8 @@ import { useTable } from '../../hooks/useEntities';
 import { useReport } from '../../hooks/useQueries';
 import { sortOptions } from '../../utils/options';
 import { Avatar, Card, Chip, EmptyState, GroupItem, Inline, Row, SearchInput, Stat, Text } from '../Common';
-import { List } from '../Layout';
-import { useGridPadding } from './DayColumns';
+import { List, usePagePadding } from '../Layout';
+import { TIMESHEET_PADDING } from './DayColumns';
 
 interface TeamTimesheetsProps {
   weekStart: CalendarDate;
@@ -19,7 +19,7 @@ interface TeamTimesheetsProps {
 /** Each member's total and submission state for one week. Only for admins. */
 export function TeamTimesheets({ weekStart, onSelectMember }: TeamTimesheetsProps): ReactNode {
   const members = useTable('member');
-  const gridPadding = useGridPadding();
+  const pagePadding = usePagePadding(TIMESHEET_PADDING);
   const report = useReport<{ items: TimesheetSummary[] }>('/timesheet-summaries', { week_start: weekStart }, [
     'time_entry',
     'timesheet_submission',
@@ -75,7 +75,7 @@ export function TeamTimesheets({ weekStart, onSelectMember }: TeamTimesheetsProp
     <List
       data={visibleSummaries}
       gap={0}
-      contentContainerStyle={{ paddingHorizontal: gridPadding, paddingBottom: 24 }}
+      contentContainerStyle={{ paddingHorizontal: pagePadding, paddingBottom: 24 }}
       keyExtractor={(summary) => summary.member_id}
       renderItem={({ item: summary, index }) => (
         <GroupItem isFirst={index === 0} isLast={index === visibleSummaries.length - 1}>

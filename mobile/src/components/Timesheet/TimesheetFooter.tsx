@@ -88,11 +88,13 @@ export function TimesheetFooter({ timesheet }: { timesheet: Timesheet }): ReactN
             Week total
           </Text>
           <Text testID="week-total" size={28} weight="bold">
-            {total}
+            {status.isLoading ? '–' : total}
           </Text>
         </Stack>
         {submission && <SubmissionState submission={submission} />}
-        {canLogTime && !status.isLoading && <SubmitButton weekStart={weekStart} total={total} />}
+        {canLogTime && !status.isLoading && (
+          <SubmitButton weekStart={weekStart} total={status.errorMessage ? `at least ${total}` : total} />
+        )}
         {!submission && !canLogTime && <IconLabel icon="lock-open-variant-outline" label="Not submitted" />}
       </Inline>
     </Stack>

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type CalendarDate, getWeekStart } from '@throughline/domain/dates';
+import type { CalendarDate } from '@throughline/domain/dates';
 import { formatCount } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
-import { useAppSelector } from '../../hooks/useSession';
 import { Button, Card, EmptyState, Inline, Notice } from '../Common';
 import { List } from '../Layout';
 import { TaskPickerSheet } from '../Time/TaskPickerSheet';
@@ -10,35 +9,24 @@ import { CellSheet } from './CellSheet';
 import { useGridPadding } from './DayColumns';
 import { TimesheetRowCard } from './TimesheetRowCard';
 import type { TimesheetRow } from './timesheetRows';
+import { UnlockHistory } from './UnlockHistory';
 import type { Timesheet } from './useTimesheet';
 
-/** Counts the writes under "Not saved" that would have changed this week. */
-function useRefusedWriteCount({ entries, weekStart, canLogTime }: Timesheet): number {
-  const failedCommands = useAppSelector((state) => state.queue.failed);
-  if (!canLogTime) return 0;
-  return failedCommands.filter(
-    ({ recordId, values: { work_date: workDate } }) =>
-      entries.some(({ id }) => id === recordId) ||
-      (typeof workDate === 'string' && getWeekStart(workDate) === weekStart),
-  ).length;
-}
-
 export function TimesheetGrid({ timesheet }: { timesheet: Timesheet }): ReactNode {
-  const { rows, weekStart, status, canLogTime, addedTaskIds } = timesheet;
+  const { rows, memberId, weekStart, status, canLogTime, addedTaskIds, refusedWriteCount } = timesheet;
   const navigation = useNavigation();
   const gridPadding = useGridPadding();
-  const refusedCount = useRefusedWriteCount(timesheet);
   const [openCell, setOpenCell] = useState<{ row: TimesheetRow; date: CalendarDate } | null>(null);
   const [isPickingTask, setIsPickingTask] = useState(false);
 
   const notices = (
     <>
-      {refusedCount > 0 && (
+      {refusedWriteCount > 0 && (
         <Card onPress={() => navigation.navigate('NotSaved')}>
           <Notice
             icon="cloud-alert-outline"
             color="warning"
-            text={`${formatCount(refusedCount, 'change')} to this week could not be saved. Tap to review.`}
+            text={`${formatCount(refusedWriteCount, 'change')} to this week could not be saved. Tap to review.`}
           />
         </Card>
       )}
@@ -85,7 +73,9 @@ export function TimesheetGrid({ timesheet }: { timesheet: Timesheet }): ReactNod
         )}
         // The member's own week stays usable after a failed load.
         status={canLogTime ? { isLoading: status.isLoading, errorMessage: undefined } : status}
-        header={(refusedCount > 0 || (status.errorMessage && (canLogTime || rows.length > 0))) && notices}
+        header={
+          (refusedWriteCount > 0 || (status.errorMessage && (canLogTime || rows.length > 0))) && notices
+        }
         emptyState={
           <EmptyState
             icon="calendar-clock"
@@ -93,7 +83,12 @@ export function TimesheetGrid({ timesheet }: { timesheet: Timesheet }): ReactNod
             message={canLogTime ? 'Add a task or copy last week’s rows, then tap a day.' : undefined}
           />
         }
-        ListFooterComponent={canLogTime ? rowActions : null}
+        ListFooterComponent={
+          <>
+            {canLogTime && !status.isLoading && rowActions}
+            <UnlockHistory memberId={memberId} weekStart={weekStart} />
+          </>
+        }
       />
       {openCell && (
         <CellSheet

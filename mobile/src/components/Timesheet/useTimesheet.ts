@@ -1,16 +1,17 @@
-import { addDays, type CalendarDate } from '@throughline/domain/dates';
+import { addDays, type CalendarDate, getWeekStart } from '@throughline/domain/dates';
 import type { TimeEntry, TimesheetSubmission } from '@throughline/domain/entities';
 import { formatCount } from '@throughline/domain/format';
 import { union, uniq, without } from 'es-toolkit';
 import { useCanWrite, useTable } from '../../hooks/useEntities';
 import { usePreference } from '../../hooks/usePreference';
 import { type QueryStatus, useScope } from '../../hooks/useQueries';
-import { useCurrentMember } from '../../hooks/useSession';
+import { useAppSelector, useCurrentMember } from '../../hooks/useSession';
 import { showToast } from '../../utils/toast';
 import { useOwnTasks, useSubmission, useWeekEntries } from '../Time/useWork';
 import { buildTimesheetRows, type TimesheetRow } from './timesheetRows';
 
 export interface Timesheet {
+  memberId: string;
   weekStart: CalendarDate;
   status: QueryStatus;
   entries: readonly TimeEntry[];
@@ -18,6 +19,8 @@ export interface Timesheet {
   submission: TimesheetSubmission | undefined;
   /** The week is the signed-in member's own and is not submitted. */
   canLogTime: boolean;
+  /** The writes under "Not saved" that would have changed this week. */
+  refusedWriteCount: number;
   /** The rows that the member added. Until they hold an entry they exist only on this device. */
   addedTaskIds: readonly string[];
   addRow(taskId: string): void;
@@ -33,6 +36,7 @@ export function useTimesheet(memberId: string, weekStart: CalendarDate): Timeshe
   const week = useWeekEntries(memberId, weekStart);
   const previousWeek = useWeekEntries(memberId, addDays(weekStart, -7));
   const { submission } = useSubmission(memberId, weekStart);
+  const failedCommands = useAppSelector((state) => state.queue.failed);
   const [addedTaskIds, setAddedTaskIds] = usePreference<string[]>(`timesheetRows/${weekStart}`, []);
 
   const previousTaskIds = uniq(previousWeek.records.map((entry) => entry.task_id));
@@ -47,6 +51,12 @@ export function useTimesheet(memberId: string, weekStart: CalendarDate): Timeshe
     tasks,
   );
 
+  const refusedWrites = failedCommands.filter(
+    ({ recordId, values: { work_date: workDate } }) =>
+      week.records.some(({ id }) => id === recordId) ||
+      (typeof workDate === 'string' && getWeekStart(workDate) === weekStart),
+  );
+
   function copyPreviousRows(): void {
     const newTaskIds = previousTaskIds.filter(
       (id) => id in tasks && !rows.some(({ task }) => task.id === id),
@@ -58,12 +68,14 @@ export function useTimesheet(memberId: string, weekStart: CalendarDate): Timeshe
   }
 
   return {
+    memberId,
     weekStart,
     status: week,
     entries: week.records,
     rows,
     submission,
     canLogTime,
+    refusedWriteCount: canLogTime ? refusedWrites.length : 0,
     addedTaskIds: without(addedTaskIds, ...inProgressTaskIds),
     addRow: (taskId) => setAddedTaskIds(union(addedTaskIds, [taskId])),
     removeRow: (taskId) => setAddedTaskIds(without(addedTaskIds, taskId)),

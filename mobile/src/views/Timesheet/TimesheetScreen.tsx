@@ -3,8 +3,8 @@ import { dateSchema } from '@throughline/domain/fields';
 import { hasRole } from '@throughline/domain/permissions';
 import { type ReactNode, useState } from 'react';
 import { Segments, Stack } from '../../components/Common';
-import { Header, Screen } from '../../components/Layout';
-import { useGridPadding } from '../../components/Timesheet/DayColumns';
+import { Header, Screen, usePagePadding } from '../../components/Layout';
+import { TIMESHEET_PADDING } from '../../components/Timesheet/DayColumns';
 import { DayHeader } from '../../components/Timesheet/DayHeader';
 import { ExportMenu } from '../../components/Timesheet/ExportMenu';
 import { TeamTimesheets } from '../../components/Timesheet/TeamTimesheets';
@@ -22,7 +22,7 @@ const VIEW_OPTIONS = createOptions({ own: 'My week', team: 'Team' });
 export function TimesheetScreen({ navigation, route: { params } }: ScreenProps<'Timesheet'>): ReactNode {
   const currentMember = useCurrentMember();
   const currentDate = useCurrentDate();
-  const gridPadding = useGridPadding();
+  const pagePadding = usePagePadding(TIMESHEET_PADDING);
   const isAdmin = hasRole(currentMember, 'admin');
   const selectedMember = useEntity('member', isAdmin ? params?.memberId : null);
   const memberId = (selectedMember ?? currentMember).id;
@@ -42,7 +42,7 @@ export function TimesheetScreen({ navigation, route: { params } }: ScreenProps<'
       footer={!showsTeam && <TimesheetFooter timesheet={timesheet} />}
       avoidsKeyboard={showsTeam}
     >
-      <Stack style={{ paddingHorizontal: gridPadding, paddingTop: 12, paddingBottom: 8 }}>
+      <Stack style={{ paddingHorizontal: pagePadding, paddingTop: 12, paddingBottom: 8 }}>
         {isAdmin && !selectedMember && (
           <Segments
             label="Timesheet view"
@@ -55,8 +55,8 @@ export function TimesheetScreen({ navigation, route: { params } }: ScreenProps<'
           weekStart={weekStart}
           onChange={(newWeekStart) => navigation.setParams({ weekStart: newWeekStart })}
         />
-        {!showsTeam && <DayHeader weekStart={weekStart} />}
       </Stack>
+      {!showsTeam && <DayHeader weekStart={weekStart} />}
       {showsTeam ? (
         <TeamTimesheets
           weekStart={weekStart}
