@@ -183,7 +183,7 @@ test('a leader sees the workload of their own initiatives and adds a task', asyn
 
   const page = await openAppAt(org.leader, { path: '/my-tasks' });
   await page.getByRole('tab', { name: 'Team' }).click();
-  await expect(getButton(page, /^Test member/)).toContainText('1 open · 1 overdue · 5.5 h remaining');
+  await expect(getButton(page, /^Test member/)).toContainText('1 open · 1 overdue · 5.5 h left');
   await expectAccessible(page);
   await getButton(page, 'New task').click();
   await page.getByLabel('Title').fill('Licences');

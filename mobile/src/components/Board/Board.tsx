@@ -6,9 +6,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMoveTask } from '../../hooks/useMoveTask';
 import { useCurrentMember } from '../../hooks/useSession';
 import { sizes } from '../../theme';
+import { useMoveTask } from '../Task/useMoveTask';
 import { BoardColumn, type ColumnOptions } from './BoardColumn';
 import { calculateBoardLayout, COLUMN_GAP } from './boardLayout';
 import { BoardViewport, type DropTarget } from './BoardViewport';

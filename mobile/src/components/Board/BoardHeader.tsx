@@ -1,15 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
-import { truncateText } from '@throughline/domain/text';
 import type { ReactNode } from 'react';
 import { useShareFile } from '../../hooks/useShareFile';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { ActionMenu, IconButton, Stack, Text } from '../Common';
 import { Header, HeaderBar } from '../Layout';
 import { MAX_SELECTION_SIZE } from './useCardSelection';
-
-/** Leaves room for the progress after the name on a phone. */
-const MAX_SUBTITLE_NAME_LENGTH = 24;
 
 interface BoardHeaderProps {
   initiative: Initiative;
@@ -35,10 +31,7 @@ export function BoardHeader({
   const shareFile = useShareFile();
   const initiativeId = initiative.id;
   return (
-    <Header
-      title="Board"
-      subtitle={`${truncateText(initiative.name, MAX_SUBTITLE_NAME_LENGTH)} · ${initiative.progress}%`}
-    >
+    <Header title="Board" subtitle={initiative.name} subtitleSuffix={`${initiative.progress}%`}>
       <IconButton
         icon={isSearchOpen ? 'magnify-close' : 'magnify'}
         label={isSearchOpen ? 'Close search' : 'Search this board'}

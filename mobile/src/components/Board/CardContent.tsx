@@ -29,7 +29,7 @@ function listDetails(task: Task, currentDate: CalendarDate): ComponentProps<type
       label: `${doneItemCount}/${checklist.length}`,
       accessibilityLabel: `Checklist: ${doneItemCount} of ${checklist.length}`,
     },
-    (task.logged_hours > 0 || estimate !== null) && {
+    task.logged_hours > 0 && {
       icon: ENTITY_ICONS.time_entry,
       label: estimate ? `${logged} / ${estimate}` : logged,
       color: estimateHours && task.logged_hours > estimateHours ? 'warning' : 'textMuted',

@@ -3,9 +3,9 @@ import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import type { TaskColumns } from '@throughline/domain/tasks';
 import type { ReactNode } from 'react';
 import { useEntity } from '../../hooks/useEntities';
-import { useMoveTask } from '../../hooks/useMoveTask';
 import { TASK_STATUS_APPEARANCES } from '../../theme/appearances';
 import { ActionSheet, type MenuAction } from '../Common';
+import { useMoveTask } from '../Task/useMoveTask';
 
 /** Lists one action for each status that would change at least one of `tasks`. */
 export function listStatusActions(

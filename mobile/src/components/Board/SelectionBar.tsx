@@ -1,12 +1,12 @@
 import type { Changes, Task, TaskStatus } from '@throughline/domain/entities';
 import { formatCount } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
-import { useMoveTask } from '../../hooks/useMoveTask';
 import { useWrites } from '../../hooks/useSession';
 import { showToast } from '../../utils/toast';
 import { ActionSheet, Button, Inline } from '../Common';
 import { AssigneeSheet } from '../Task/AssigneeSheet';
 import { DueDateSheet } from '../Task/DueDateSheet';
+import { useMoveTask } from '../Task/useMoveTask';
 import { listStatusActions } from './MoveSheet';
 
 const ACTIONS = [

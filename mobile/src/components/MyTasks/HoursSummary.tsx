@@ -21,7 +21,7 @@ export function HoursSummary(): ReactNode {
         <Icon name="calendar-clock" color="secondary" />
         <Text size={14} color="textMuted" grow>
           {renderTotal(sumEntryHours(entries, currentDate))}&nbsp;today ·{' '}
-          {renderTotal(sumEntryHours(entries))}&nbsp;this&nbsp;week
+          {renderTotal(sumEntryHours(entries))}&nbsp;this week
         </Text>
         <Text size={14} weight="semibold" color="primary">
           Timesheet

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Task } from '@throughline/domain/entities';
 import { formatNumber } from '@throughline/domain/format';
 import { DUE_GROUPS, type DueGroup, getDueGroup, sortByUrgency } from '@throughline/domain/taskGroups';
 import { orderBy } from 'es-toolkit';
@@ -75,9 +76,9 @@ export function OwnTaskList({
   const initiativeIds = new Set(
     [...ownTasks.openTasks, ...ownTasks.doneTasks].map((task) => task.initiative_id),
   );
-  const [openTasks = [], doneTasks = []] = [ownTasks.openTasks, ownTasks.doneTasks].map((tasks) =>
-    tasks.filter((task) => !initiativeId || task.initiative_id === initiativeId),
-  );
+  const matchesFilter = (task: Task): boolean => !initiativeId || task.initiative_id === initiativeId;
+  const openTasks = ownTasks.openTasks.filter(matchesFilter);
+  const doneTasks = ownTasks.doneTasks.filter(matchesFilter);
   const emptyState = <NoOpenTasks isViewer={!canLogTime} />;
 
   const dueSections = DUE_GROUPS.map((group): TaskSection => {

@@ -1,16 +1,17 @@
 import { type CalendarDate, countDaysBetween } from '@throughline/domain/dates';
 import type { Task } from '@throughline/domain/entities';
-import { formatDate } from '@throughline/domain/format';
+import { formatDate, joinDetails } from '@throughline/domain/format';
 import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import { getDueGroup } from '@throughline/domain/taskGroups';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
 import { type ColorName, sizes } from '../../theme';
-import { ENTITY_ICONS, TASK_STATUS_APPEARANCES } from '../../theme/appearances';
+import { TASK_STATUS_APPEARANCES } from '../../theme/appearances';
 import { describeDueDate } from '../../utils/dueDates';
-import { Icon, IconButton, IconLabel, Inline, PendingBadge, Stack, Text, Touchable } from '../Common';
+import { Icon, IconButton, Inline, PendingBadge, Stack, Text, Touchable } from '../Common';
 
 export interface TaskRowActions {
   openTask(task: Task): void;
@@ -40,22 +41,21 @@ function TaskDetails({ task, groupedBy }: Pick<TaskRowProps, 'task' | 'groupedBy
   const currentDate = useCurrentDate();
   const initiative = useEntity('initiative', task.initiative_id);
   const assignee = useEntity('member', task.assignee_id);
-  const due = describeDue(task, currentDate);
   const showsDue = task.status !== 'done' && !(groupedBy === 'due' && task.due === currentDate);
+  const details = compact([
+    showsDue && describeDue(task, currentDate),
+    (task.status !== 'todo' || !showsDue) && {
+      label: TASK_STATUS_LABELS[task.status],
+      color: TASK_STATUS_APPEARANCES[task.status].color,
+    },
+  ]);
   return (
-    <Inline gap={2} wrap style={{ columnGap: 8 }}>
-      <Text size={12} color={due.color}>
-        {showsDue && due.label}
-        {(task.status !== 'todo' || !showsDue) && (
-          <Text size={12} color={TASK_STATUS_APPEARANCES[task.status].color}>
-            {`${showsDue ? ' · ' : ''}${TASK_STATUS_LABELS[task.status]}`}
-          </Text>
-        )}
-      </Text>
-      {!groupedBy && <IconLabel icon="account-outline" label={assignee?.display_name ?? 'Unassigned'} />}
-      {initiative && <IconLabel icon={ENTITY_ICONS.initiative} label={initiative.name} />}
-      <PendingBadge id={task.id} />
-    </Inline>
+    <Text size={12} color="textMuted" numberOfLines={3}>
+      {details.map(({ label, color }) => (
+        <Text key={label} size={12} color={color}>{`${label} · `}</Text>
+      ))}
+      {joinDetails([!groupedBy && (assignee?.display_name ?? 'Unassigned'), initiative?.name])}
+    </Text>
   );
 }
 
@@ -86,6 +86,7 @@ export function TaskRow({ task, actions, groupedBy, isCompleting }: TaskRowProps
           {task.title}
         </Text>
         <TaskDetails task={task} groupedBy={groupedBy} />
+        <PendingBadge id={task.id} />
       </Touchable>
       {canEdit && !isDone && (
         <IconButton
@@ -110,5 +111,5 @@ export function TaskRow({ task, actions, groupedBy, isCompleting }: TaskRowProps
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: 2, paddingVertical: 10 },
+  content: { flex: 1, gap: 2, alignItems: 'flex-start', paddingVertical: 10 },
 });

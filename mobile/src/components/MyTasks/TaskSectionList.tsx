@@ -3,17 +3,17 @@ import type { Task } from '@throughline/domain/entities';
 import { delay } from 'es-toolkit';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useMoveTask } from '../../hooks/useMoveTask';
 import type { QueryStatus } from '../../hooks/useQueries';
 import { useWrites } from '../../hooks/useSession';
-import { Button, GroupItem, Notice } from '../Common';
+import { GroupItem, Notice } from '../Common';
 import { List } from '../Layout';
 import { DueDateSheet } from '../Task/DueDateSheet';
+import { useMoveTask } from '../Task/useMoveTask';
 import { LogTimeSheet, showLoggedToast } from '../Time/LogTimeSheet';
 import { TaskRow, type TaskRowActions } from './TaskRow';
 
-/** A completed row stays this long, so that the second tap of a double tap does not complete the next row. */
-const COMPLETION_DELAY_MS = 300;
+/** A toggled row stays this long, so that the second tap of a double tap does not toggle the next row. */
+const TOGGLE_DELAY_MS = 300;
 
 export interface TaskSection {
   key: string;
@@ -33,8 +33,6 @@ interface TaskSectionListProps {
   header: ReactNode;
   emptyState: ReactNode;
   hasFab?: boolean;
-  /** Set while there is a further page. */
-  onLoadMore?(): void;
 }
 
 function listSectionItems({ key, heading, tasks }: TaskSection): ListItem[] {
@@ -52,7 +50,6 @@ export function TaskSectionList({
   sections,
   groupedBy,
   header,
-  onLoadMore,
   ...listProps
 }: TaskSectionListProps): ReactNode {
   const navigation = useNavigation();
@@ -60,17 +57,18 @@ export function TaskSectionList({
   const moveTask = useMoveTask();
   const [rescheduledTask, setRescheduledTask] = useState<Task | null>(null);
   const [loggedTask, setLoggedTask] = useState<Task | null>(null);
-  const [completingTaskId, setCompletingTaskId] = useState<string | null>(null);
+  const [toggledTaskId, setToggledTaskId] = useState<string | null>(null);
 
-  async function completeTask(task: Task): Promise<void> {
-    setCompletingTaskId(task.id);
-    await delay(COMPLETION_DELAY_MS);
-    await moveTask(task, 'done').finally(() => setCompletingTaskId(null));
+  async function toggleDone(task: Task): Promise<void> {
+    if (task.id === toggledTaskId) return;
+    setToggledTaskId(task.id);
+    await delay(TOGGLE_DELAY_MS);
+    await moveTask(task, task.status === 'done' ? 'todo' : 'done').finally(() => setToggledTaskId(null));
   }
 
   const actions: TaskRowActions = {
     openTask: (task) => navigation.navigate('TaskDetail', { taskId: task.id }),
-    toggleDone: (task) => (task.status === 'done' ? moveTask(task, 'todo') : completeTask(task)),
+    toggleDone,
     rescheduleTask: setRescheduledTask,
     logTime: setLoggedTask,
   };
@@ -93,8 +91,6 @@ export function TaskSectionList({
           </>
         }
         gap={0}
-        onEndReached={onLoadMore}
-        ListFooterComponent={onLoadMore && <Button variant="text" label="Load more" onPress={onLoadMore} />}
         keyExtractor={({ key }) => key}
         getItemType={(item) => ('task' in item ? 'task' : 'heading')}
         renderItem={({ item }) =>
@@ -105,7 +101,7 @@ export function TaskSectionList({
                   task={item.task}
                   actions={actions}
                   groupedBy={groupedBy}
-                  isCompleting={item.key === completingTaskId}
+                  isCompleting={item.key === toggledTaskId}
                 />
               </GroupItem>
             </View>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { sumHours } from '@throughline/domain/durations';
 import { type Initiative, OPEN_TASK_STATUSES } from '@throughline/domain/entities';
 import { formatCount, formatHourTotal, formatNumber } from '@throughline/domain/format';
 import { listWorkloads, type Workload } from '@throughline/domain/taskGroups';
@@ -45,7 +44,7 @@ function WorkloadSummary({ workload }: { workload: Workload }): ReactNode {
           {overdueCount > 0 && (
             <Text size={12} color="error">{` · ${formatNumber(overdueCount)} overdue`}</Text>
           )}
-          {remainingHours > 0 && ` · ${formatHourTotal(remainingHours)} remaining`}
+          {remainingHours > 0 && ` · ${formatHourTotal(remainingHours)} left`}
         </Text>
       </Stack>
     </>
@@ -64,8 +63,11 @@ function TeamTotals({ workloads }: { workloads: readonly Workload[] }): ReactNod
           color={overdueCount > 0 ? 'error' : 'text'}
         />
         <Stat
-          label="Remaining"
-          value={formatHourTotal(sumHours(workloads.map((workload) => workload.remainingHours)))}
+          label="Hours left"
+          value={formatNumber(
+            sumBy(workloads, (workload) => workload.remainingHours),
+            0,
+          )}
         />
       </Inline>
     </Card>

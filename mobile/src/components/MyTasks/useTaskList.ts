@@ -5,7 +5,8 @@ import { type Scope, useScope } from '../../hooks/useQueries';
 import { useCurrentDate } from '../../hooks/useSession';
 import { MAX_FILTER_VALUE_COUNT } from '../../sync/loadScope';
 
-const PAGE_SIZE = 50;
+/** Pages arrive in creation order, so the order by due date is complete only once the last has loaded. */
+const PAGE_SIZE = 500;
 
 export type TaskListFilter = {
   initiativeId?: string;
@@ -27,7 +28,5 @@ export function useTaskList({ initiativeId, assigneeId, status, due }: TaskListF
   };
   const scope = useScope('task', filter, { pageSize: PAGE_SIZE });
   const tasks = scope.records.filter((task) => initiativeIds.has(task.initiative_id));
-  // Pages arrive in creation order. Sorting across them would move rows while the list scrolls.
-  const isSinglePage = !scope.hasNextPage && scope.records.length <= PAGE_SIZE;
-  return { ...scope, records: isSinglePage ? sortByUrgency(tasks) : tasks };
+  return { ...scope, records: sortByUrgency(tasks) };
 }

@@ -1,7 +1,7 @@
 import { formatCount } from '@throughline/domain/format';
 import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import type { ReactNode } from 'react';
-import { Button, Chip, EmptyState, FilterBar, FilterChip } from '../../components/Common';
+import { Button, Chip, EmptyState, FilterBar, FilterChip, Inline, Text } from '../../components/Common';
 import { Header, Screen } from '../../components/Layout';
 import { TaskSectionList } from '../../components/MyTasks/TaskSectionList';
 import { useTaskList } from '../../components/MyTasks/useTaskList';
@@ -66,7 +66,21 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>): 
         sections={scope.isLoading ? [] : [{ key: 'tasks', tasks }]}
         groupedBy={assigneeId ? 'assignee' : undefined}
         status={scope}
-        header={filters}
+        header={
+          <>
+            {filters}
+            {hasNextPage && (
+              <Inline>
+                <Text
+                  size={14}
+                  color="textMuted"
+                  grow
+                >{`Showing the ${formatCount(tasks.length, 'oldest task')}`}</Text>
+                <Button variant="text" label="Load more" isCompact onPress={scope.loadNextPage} />
+              </Inline>
+            )}
+          </>
+        }
         emptyState={
           !hasNextPage && (
             <EmptyState icon="check-all" title={hasFilter ? 'No tasks match' : 'No tasks yet'}>
@@ -80,7 +94,6 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>): 
             </EmptyState>
           )
         }
-        onLoadMore={hasNextPage ? scope.loadNextPage : undefined}
       />
     </Screen>
   );

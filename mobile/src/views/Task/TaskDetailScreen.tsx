@@ -12,9 +12,9 @@ import { TaskMenu } from '../../components/Task/TaskMenu';
 import { TaskProperties } from '../../components/Task/TaskProperties';
 import { TaskDescription, TaskTitle } from '../../components/Task/TaskTextFields';
 import { TaskTrace } from '../../components/Task/TaskTrace';
+import { useMoveTask } from '../../components/Task/useMoveTask';
 import { TaskTimeSection } from '../../components/Time/TaskTimeSection';
 import { useCanWrite } from '../../hooks/useEntities';
-import { useMoveTask } from '../../hooks/useMoveTask';
 import type { ScreenProps } from '../../navigation/routes';
 import { createOptions } from '../../utils/options';
 

@@ -3,9 +3,9 @@ import type { Task, TaskPlacement, TaskStatus } from '@throughline/domain/entiti
 import { formatCount } from '@throughline/domain/format';
 import { TASK_STATUS_LABELS } from '@throughline/domain/labels';
 import { truncateText } from '@throughline/domain/text';
-import { showToast } from '../utils/toast';
-import { useConfirm } from './useConfirm';
-import { useWrites } from './useSession';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useWrites } from '../../hooks/useSession';
+import { showToast } from '../../utils/toast';
 
 const MAX_TITLE_LENGTH = 40;
 
