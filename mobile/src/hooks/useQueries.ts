@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { lruMemoize } from '@reduxjs/toolkit';
 import type { AnyEntity, Entity, EntityName, FieldValues, Filter } from '@throughline/domain/entities';
+import { idSchema } from '@throughline/domain/fields';
 import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectTables } from '../store/selectors';
@@ -84,7 +85,9 @@ export function useRecord<Name extends EntityName>(
   entityName: Name,
   id: string | null | undefined,
 ): QueryStatus & { record: Entity<Name> | undefined } {
-  const { records, isLoading, errorMessage } = useScope(entityName, { id: id ?? [] } as Filter<Name>);
+  const { records, isLoading, errorMessage } = useScope(entityName, {
+    id: idSchema.safeParse(id).data ?? [],
+  } as Filter<Name>);
   return { record: records[0], isLoading, errorMessage };
 }
 

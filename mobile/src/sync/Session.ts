@@ -72,7 +72,7 @@ export class Session {
     this.subscriptionService = dependencies.createSubscriptionService(this.api);
     this.queries = new QueryManager(this.context);
     this.cache = new Cache(this.context, (key) => this.queries.isSubscribed(key));
-    this.queue = new WriteQueue(this.context, () => this.cache.deleteState());
+    this.queue = new WriteQueue(this.context, this.cache);
     this.writes = createWrites((input) => this.queue.enqueueCommand(input), dependencies.generateId);
     this.connection = new Connection(this.context);
 

@@ -27,6 +27,7 @@ export interface Writes {
     taskId: string,
     itemId: string,
     changes: Partial<Omit<ChecklistItem, 'id'>>,
+    options?: WriteOptions,
   ): Promise<void>;
   removeChecklistItem(taskId: string, itemId: string): Promise<void>;
   setLike(postId: string, isLiked: boolean): Promise<void>;
@@ -60,8 +61,15 @@ export function createWrites(
         itemId: generateId(),
         values: { text },
       }),
-    updateChecklistItem: (recordId, itemId, values) =>
-      enqueueWrite({ kind: 'update_checklist_item', entityName: 'task', recordId, itemId, values }),
+    updateChecklistItem: (recordId, itemId, values, options) =>
+      enqueueWrite({
+        ...options,
+        kind: 'update_checklist_item',
+        entityName: 'task',
+        recordId,
+        itemId,
+        values,
+      }),
     removeChecklistItem: (recordId, itemId) =>
       enqueueWrite({ kind: 'remove_checklist_item', entityName: 'task', recordId, itemId }),
     setLike: (recordId, isLiked) =>
