@@ -116,6 +116,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on milestones (org_id, initiative_id);
     create index on indicators (org_id, created_at, id);
     create index on indicators (org_id, initiative_id);
+    create index on measurements (org_id, created_at, id);
     create index on measurements (org_id, indicator_id, measured_on, sequence_number);
     create index on measurements (org_id, initiative_id);`.execute(db);
   await enableTenantPolicy(db, 'decision_links');

@@ -67,7 +67,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index tasks_open_by_due on tasks (org_id, initiative_id, due) where status <> 'done' and due is not null;
     create index on time_entries (org_id, member_id, work_date);
     create index on time_entries (org_id, task_id);
-    create index on time_entries (org_id, initiative_id, work_date);
+    create index on time_entries (org_id, initiative_id, created_at, id) include (member_id, work_date, minutes);
     create index on time_entries (org_id, work_date) include (initiative_id, member_id, minutes);
     create index on timesheet_submissions (org_id, week_start);`.execute(db);
 }

@@ -80,10 +80,11 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on issues (org_id, initiative_id, created_at, id);
     create index on issues (org_id, task_id) where task_id is not null;
     create index on issues (org_id, owner_id, created_at, id);
-    create index on issues (org_id, status, severity);
+    create index on issues (org_id, severity, created_at, id);
     create index on posts (org_id, created_at, id);
     create index on posts (org_id, initiative_id, created_at, id);
     create index on posts (org_id, initiative_id, created_at, id) where kind = 'status_update';
+    create index on comments (org_id, created_at, id);
     create index on comments (org_id, target_id, created_at, id);
     create index on comments (org_id, initiative_id);`.execute(db);
   await enableTenantPolicy(db, 'images');
