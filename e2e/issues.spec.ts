@@ -92,3 +92,21 @@ test("the organisation's list filters by status, severity and owner, and raises 
   await getButton(page, 'Save').click();
   await expect.poll(() => org.viewer.listRecords('issue', { initiative_id: initiative.id })).toHaveLength(4);
 });
+
+test('the list puts the most severe issues first, across pages', async ({ openApp, org }) => {
+  const initiative = await org.leader.createRecord('initiative');
+  for (const severity of ['critical', ...Array(35).fill('medium'), 'low']) {
+    await org.leader.createRecord('issue', { initiative_id: initiative.id, severity });
+  }
+  const page = await openApp(org.viewer, { path: '/issues' });
+  const lowIssue = getButton(page, /Low · Open/);
+  await expect(getButton(page, /Critical · Open/)).toBeInViewport();
+  await getButton(page, /Medium · Open/)
+    .first()
+    .hover();
+  await expect(lowIssue).toHaveCount(0);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(lowIssue).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

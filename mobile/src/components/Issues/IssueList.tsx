@@ -5,14 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useCanWrite } from '../../hooks/useEntities';
 import { useMemberOptions } from '../../hooks/useOptions';
-import { useScope } from '../../hooks/useQueries';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { createOptions } from '../../utils/options';
 import { Button, EmptyState, Fab, FilterBar, FilterChip, GroupItem } from '../Common';
 import { List } from '../Layout';
 import { IssueRow } from './IssueRow';
+import { useIssuesBySeverity } from './useIssuesBySeverity';
 
-const PAGE_SIZE = 50;
 const STATUS_OPTIONS = createOptions({ unresolved: 'Unresolved', ...ISSUE_STATUS_LABELS });
 const SEVERITY_OPTIONS = createOptions(ISSUE_SEVERITY_LABELS).reverse();
 
@@ -30,16 +29,12 @@ export function IssueList({
   const [status, setStatus] = useState<IssueStatus | 'unresolved' | null>('unresolved');
   const [severity, setSeverity] = useState<IssueSeverity | null>(null);
   const [ownerId, setOwnerId] = useState(initialOwnerId ?? null);
-  const scope = useScope(
-    'issue',
-    {
-      initiative_id: initiativeId,
-      status: status === 'unresolved' ? OPEN_ISSUE_STATUSES : (status ?? undefined),
-      severity: severity ?? undefined,
-      owner_id: ownerId ?? undefined,
-    },
-    { pageSize: PAGE_SIZE },
-  );
+  const scope = useIssuesBySeverity({
+    initiative_id: initiativeId,
+    status: status === 'unresolved' ? OPEN_ISSUE_STATUSES : (status ?? undefined),
+    severity: severity ?? undefined,
+    owner_id: ownerId ?? undefined,
+  });
 
   function clearFilters(): void {
     setStatus(null);
