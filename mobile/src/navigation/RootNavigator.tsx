@@ -14,6 +14,9 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
+/** From iOS 26 a swipe anywhere would go back, and compete with panning a photo, a chart or the Board. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const SCREENS_BY_ACCESS = {
   signedOut: signedOutScreens,
   noMembership: noMembershipScreens,
@@ -39,14 +42,15 @@ export function RootNavigator(): ReactNode {
       onReady={() => access === 'member' && setIsLaunchLinkUsed(true)}
       documentTitle={{ enabled: false }}
     >
-      <ConfirmProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {screens.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component as ComponentType} />
-          ))}
-        </Stack.Navigator>
-      </ConfirmProvider>
-      <ToastHost />
+      <ToastHost>
+        <ConfirmProvider>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+            {screens.map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component as ComponentType} />
+            ))}
+          </Stack.Navigator>
+        </ConfirmProvider>
+      </ToastHost>
     </NavigationContainer>
   );
 }

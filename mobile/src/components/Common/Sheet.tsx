@@ -1,17 +1,18 @@
-import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes } from '../../theme';
 import { hideToast } from '../../utils/toast';
 import { IconButton } from './Button';
+import { Overlay } from './Overlay';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 
 const ENTRY_DURATION_MS = 160;
 const ENTRY_DISTANCE = 80;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 export interface SheetProps {
   title: string;
@@ -22,6 +23,24 @@ export interface SheetProps {
   isScrollable?: boolean;
   /** Stays visible below the content. */
   footer?: ReactNode;
+}
+
+/** Ignores the second tap of a double tap on the control that opened the sheet. */
+function Backdrop({ onPress }: { onPress(): unknown }): ReactNode {
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Pressable
+      testID="sheet-backdrop"
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => isEnabled && onPress()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 /**
@@ -53,22 +72,18 @@ export function Sheet({
   }, [offset]);
 
   return (
-    <Portal>
+    <Overlay>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.overlay, { paddingTop: insets.top + 16 }]}
       >
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
+        <Backdrop onPress={onClose} />
         <Animated.View
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, { paddingBottom: insets.bottom }, entryStyle]}
         >
           <Inline style={styles.header}>
@@ -94,7 +109,7 @@ export function Sheet({
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -7,6 +7,8 @@ export * from './Chip';
 export * from './Filters';
 export * from './Icon';
 export * from './Input';
+export * from './Overlay';
+export * from './PagedItems';
 export * from './ProgressBar';
 export * from './Row';
 export * from './Segments';

@@ -1,18 +1,16 @@
-import { type ReactNode, useCallback, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { ConfirmContext, type ConfirmOptions } from '../../hooks/useConfirm';
 import { radii } from '../../theme';
-import { Button, Inline, Stack, Text } from '../Common';
+import { Button, Inline, Overlay, OverlayHost, Stack, Text } from '../Common';
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
   const [request, setRequest] = useState<(ConfirmOptions & { resolve(isConfirmed: boolean): void }) | null>(
     null,
   );
-  const confirmAction = useCallback((options: ConfirmOptions) => {
-    Keyboard.dismiss();
-    return new Promise<boolean>((resolve) => setRequest({ ...options, resolve }));
-  }, []);
+  const confirmAction = (options: ConfirmOptions): Promise<boolean> =>
+    new Promise((resolve) => setRequest({ ...options, resolve }));
 
   function closeDialog(isConfirmed: boolean): void {
     setRequest(null);
@@ -26,10 +24,10 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <ConfirmContext value={confirmAction}>
-      <Portal.Host>
+      <OverlayHost>
         {children}
         {request && (
-          <Portal>
+          <Overlay>
             <Dialog visible onDismiss={() => closeDialog(false)} style={styles.dialog}>
               <Stack role="alertdialog" aria-label={request.title} gap={12} style={styles.content}>
                 <Text role="heading" size={20} weight="bold">
@@ -53,9 +51,9 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactNod
                 </Inline>
               </Stack>
             </Dialog>
-          </Portal>
+          </Overlay>
         )}
-      </Portal.Host>
+      </OverlayHost>
     </ConfirmContext>
   );
 }
