@@ -15,6 +15,7 @@ function AndroidDatePicker({ value, onSelect, onClose }: DatePickerProps): React
       value: toLocalNoon(value),
       firstDayOfWeek: 1,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange(_event, date) {
         onClose();
         void runAction(() => onSelect(toLocalCalendarDate(date)));

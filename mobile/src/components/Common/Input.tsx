@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, fonts, radii, sizes } from '../../theme';
 import type { IconName } from '../../theme/appearances';
 import { IconButton } from './Button';
@@ -41,7 +41,10 @@ export function Input({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
+        // Android draws `selectionColor` opaque behind the selected text.
+        selectionColor={Platform.OS === 'android' ? colors.outline : colors.primary}
+        selectionHandleColor={colors.primary}
+        cursorColor={colors.primary}
         keyboardAppearance="dark"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
@@ -60,16 +63,27 @@ export function Input({
   );
 }
 
-export function SearchInput(
-  props: InputProps & { value: string; onChangeText(text: string): void },
-): ReactNode {
-  const clearButton = props.value !== '' && (
+export function SearchInput({
+  value,
+  onChangeText,
+  ...props
+}: InputProps & { value: string; onChangeText(text: string): void }): ReactNode {
+  // In a sheet, `value` arrives through the portal one commit late, and the native input would undo each keystroke.
+  const [typed, setTyped] = useState({ text: value, value });
+  if (typed.value !== value) setTyped({ text: value, value });
+
+  function changeText(text: string): void {
+    setTyped({ text, value });
+    onChangeText(text);
+  }
+
+  const clearButton = typed.text !== '' && (
     <IconButton
       icon="close"
       label="Clear search"
       color="textMuted"
       size={20}
-      onPress={() => props.onChangeText('')}
+      onPress={() => changeText('')}
     />
   );
   return (
@@ -80,6 +94,8 @@ export function SearchInput(
       returnKeyType="search"
       trailing={clearButton}
       {...props}
+      value={typed.text}
+      onChangeText={changeText}
     />
   );
 }

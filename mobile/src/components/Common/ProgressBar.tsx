@@ -23,6 +23,7 @@ export function ProgressBar({
   return (
     <Inline>
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}

@@ -15,7 +15,11 @@ export function Stack({ gap = 8, align, justify, grow, style, ...props }: StackP
   return (
     <View
       {...props}
-      style={[{ gap, alignItems: align, justifyContent: justify }, grow && { flex: 1 }, style]}
+      style={[
+        { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify },
+        grow && { flex: 1 },
+        style,
+      ]}
     />
   );
 }

@@ -24,7 +24,9 @@ export function Text({
 }: TextProps): ReactNode {
   const textStyle = {
     fontSize: size,
-    lineHeight: lineHeights[size],
+    // With a line height, a rounding error on iOS shrinks fitted text to 4 points (react-native issue 52642).
+    lineHeight: props.adjustsFontSizeToFit ? undefined : lineHeights[size],
+    includeFontPadding: false,
     fontFamily: fonts[weight],
     color: colors[color],
     textAlign: align,
@@ -34,6 +36,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Unlike View, the native Text does not map `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[textStyle, grow && { flex: 1 }, style]}
     />

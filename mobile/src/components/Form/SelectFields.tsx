@@ -121,7 +121,9 @@ export function PickerField<Values extends FieldValues>({
     <FieldFrame {...frameProps} errorMessage={fieldState.error?.message}>
       <View style={styles.frame}>
         <Picker
-          aria-label={frameProps.label}
+          // The native Picker ignores `aria-label`.
+          accessibilityLabel={frameProps.label}
+          prompt={frameProps.label}
           selectedValue={field.value}
           onValueChange={(value) => field.onChange(value)}
           dropdownIconColor={colors.textMuted}
