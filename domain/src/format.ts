@@ -12,10 +12,11 @@ const DATE_FORMATS = {
   day: { day: 'numeric', month: 'short' },
   dayYear: { day: 'numeric', month: 'short', year: 'numeric' },
   weekdayDay: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekdayDayYear: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
   long: { weekday: 'long', day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateFormat = keyof typeof DATE_FORMATS;
+type DateFormat = keyof typeof DATE_FORMATS;
 
 // A cached formatter keeps the zone in which it was created, so calendar dates are formatted in UTC.
 const getDateFormatter = memoize(

@@ -12,6 +12,7 @@ const VARIANTS = {
   light: { background: 'light', border: 'light', content: 'background' },
   outline: { background: 'transparent', border: 'outline', content: 'text' },
   text: { background: 'transparent', border: 'transparent', content: 'secondary' },
+  primaryText: { background: 'transparent', border: 'transparent', content: 'primary' },
   danger: { background: 'transparent', border: 'transparent', content: 'error' },
 } as const satisfies Record<string, Record<string, ColorName>>;
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { type ColorName, sizes } from '../../theme';
 import type { IconName } from '../../theme/appearances';
 import { Icon } from './Icon';
@@ -12,6 +12,8 @@ interface RowProps {
   subtitle?: ReactNode;
   titleColor?: ColorName;
   titleSize?: 14 | 16;
+  /** Removes the line limits of `title` and `subtitle`. */
+  showsFullText?: boolean;
   icon?: IconName;
   iconColor?: ColorName;
   /** Shown instead of an icon, for example an avatar. */
@@ -27,11 +29,21 @@ interface RowProps {
   testID?: string;
 }
 
+function RowContent({
+  onPress,
+  style,
+  children,
+}: Pick<RowProps, 'onPress'> & Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  const props = { style: [styles.content, style], children };
+  return onPress ? <Touchable {...props} onPress={onPress} /> : <View {...props} />;
+}
+
 export function Row({
   title,
   subtitle,
   titleColor,
   titleSize,
+  showsFullText,
   icon,
   iconColor,
   leading,
@@ -42,38 +54,27 @@ export function Row({
   onPress,
   testID,
 }: RowProps): ReactNode {
-  const style = [
-    styles.content,
-    leadingControl ? { paddingLeft: 0 } : null,
-    trailingControl ? { paddingRight: 0 } : null,
-  ];
-  const content = (
-    <>
-      {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
-      <Stack gap={0} grow>
-        <Text size={titleSize} color={titleColor} numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text size={12} color="textMuted" numberOfLines={2}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </Stack>
-      {badge}
-      {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
-    </>
-  );
   return (
     <Inline gap={2} style={styles.row} testID={testID}>
       {leadingControl}
-      {onPress ? (
-        <Touchable onPress={onPress} style={style}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={style}>{content}</View>
-      )}
+      <RowContent
+        onPress={onPress}
+        style={[leadingControl ? { paddingLeft: 0 } : null, trailingControl ? { paddingRight: 0 } : null]}
+      >
+        {leading ?? (icon && <Icon name={icon} color={iconColor} />)}
+        <Stack gap={0} grow>
+          <Text size={titleSize} color={titleColor} numberOfLines={showsFullText ? undefined : 3}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text size={12} color="textMuted" numberOfLines={showsFullText ? undefined : 2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {badge}
+        {trailing === undefined && onPress ? <Icon name="chevron-right" /> : trailing}
+      </RowContent>
       {trailingControl}
     </Inline>
   );
@@ -93,17 +94,25 @@ export function PropertyRow({
   value,
   valueColor,
   valuePrefix,
-  ...props
+  icon,
+  onPress,
 }: PropertyRowProps): ReactNode {
-  const trailing = (
-    <Inline style={styles.value}>
-      {valuePrefix}
-      <Text size={14} color={valueColor} align="right" numberOfLines={3}>
-        {value}
-      </Text>
+  return (
+    <Inline style={styles.row}>
+      <RowContent onPress={onPress}>
+        {icon && <Icon name={icon} />}
+        <Text size={14} color="textMuted" numberOfLines={3} style={styles.propertyLabel}>
+          {label}
+        </Text>
+        <Inline justify="flex-end" grow>
+          {valuePrefix}
+          <Text size={14} color={valueColor} align="right" numberOfLines={3}>
+            {value}
+          </Text>
+        </Inline>
+      </RowContent>
     </Inline>
   );
-  return <Row {...props} title={label} titleSize={14} titleColor="textMuted" trailing={trailing} />;
 }
 
 const styles = StyleSheet.create({
@@ -117,5 +126,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
-  value: { maxWidth: '52%' },
+  propertyLabel: { flexShrink: 0, maxWidth: '50%' },
 });

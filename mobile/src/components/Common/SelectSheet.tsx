@@ -17,6 +17,11 @@ import { Touchable } from './Touchable';
 /** A longer list is virtualised and searchable. */
 const MAX_PLAIN_OPTION_COUNT = 9;
 
+const MARK_ICONS = {
+  radio: { selected: 'check', unselected: null },
+  checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
+} as const;
+
 interface OptionSheetProps<Value extends string> extends Omit<SheetProps, 'children'> {
   options: readonly Option<Value>[];
   selectedValues: readonly Value[];
@@ -43,12 +48,7 @@ function OptionSheet<Value extends string>({
     depth = 0,
   }: Option<Value>): React.JSX.Element {
     const isSelected = selectedValues.includes(value);
-    const markIcon =
-      role === 'checkbox'
-        ? isSelected
-          ? 'checkbox-marked'
-          : 'checkbox-blank-outline'
-        : isSelected && 'check';
+    const markIcon = MARK_ICONS[role][isSelected ? 'selected' : 'unselected'];
     return (
       <Touchable
         role={role}

@@ -3,6 +3,9 @@ import type { ColorName } from '../../theme';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
+/** A larger caption breaks inside a word when four share a narrow screen. */
+const MAX_CAPTION_FONT_SCALE = 1.15;
+
 /** A figure above its caption. Several share a row equally. */
 export function Stat({
   value,
@@ -18,7 +21,7 @@ export function Stat({
       <Text size={18} weight="bold" color={color}>
         {value}
       </Text>
-      <Text size={12} color="textMuted">
+      <Text size={12} color="textMuted" maxFontSizeMultiplier={MAX_CAPTION_FONT_SCALE}>
         {label}
       </Text>
     </Stack>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { runAction } from '../../utils/toast';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   /** May be asynchronous. A failure is shown as a toast. */
   onPress(): unknown;
   style?: StyleProp<ViewStyle>;

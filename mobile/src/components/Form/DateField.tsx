@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@throughline/domain/dates';
-import { formatDate } from '@throughline/domain/format';
+import { formatDate, joinDetails } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useAdapters, useCurrentDate } from '../../hooks/useSession';
@@ -21,7 +21,7 @@ export function DateField<Values extends FieldValues>({
       <FieldButton
         label={frameProps.label}
         icon="calendar"
-        text={date === currentDate ? `Today, ${formatDate(date, 'weekdayDay')}` : date && formatDate(date)}
+        text={date && joinDetails([date === currentDate && 'Today', formatDate(date, 'weekdayDayYear')])}
         placeholder="No date"
         hasError={fieldState.invalid}
         onPress={() => setIsOpen(true)}

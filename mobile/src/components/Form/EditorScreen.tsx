@@ -60,9 +60,7 @@ export function EditorScreen<Values extends FieldValues>({
       <Text role="heading" size={18} weight="bold" align="center" numberOfLines={1} grow>
         {title}
       </Text>
-      <View style={{ paddingHorizontal: 12 }}>
-        <Button label={submitLabel} isCompact onPress={saveForm} />
-      </View>
+      <Button variant="primaryText" label={submitLabel} onPress={saveForm} />
     </HeaderBar>
   );
   return (

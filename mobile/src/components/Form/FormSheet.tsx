@@ -11,12 +11,14 @@ interface FormSheetProps<Values extends FieldValues> extends Pick<
 > {
   form: ZodForm<Values>;
   submitLabel?: string;
+  isDestructive?: boolean;
 }
 
 /** A short form in a sheet. It closes after a save, and asks before discarding edits. */
 export function FormSheet<Values extends FieldValues>({
   form,
   submitLabel = 'Save',
+  isDestructive,
   onClose,
   ...sheetProps
 }: FormSheetProps<Values>): ReactNode {
@@ -25,7 +27,11 @@ export function FormSheet<Values extends FieldValues>({
   const footer = (
     <>
       <FormError control={form.control} />
-      <Button label={submitLabel} onPress={async () => (await form.submitForm()) && onClose()} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={submitLabel}
+        onPress={async () => (await form.submitForm()) && onClose()}
+      />
     </>
   );
   return (

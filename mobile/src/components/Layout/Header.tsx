@@ -23,10 +23,13 @@ export function BackButton(): ReactNode {
 export function Header({
   title,
   subtitle,
+  subtitleSuffix,
   children,
 }: {
   title: string;
   subtitle?: string;
+  /** Follows `subtitle` and is never truncated. */
+  subtitleSuffix?: string;
   children?: ReactNode;
 }): ReactNode {
   return (
@@ -37,9 +40,14 @@ export function Header({
           {title}
         </Text>
         {subtitle ? (
-          <Text size={12} color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </Text>
+          <Inline gap={4}>
+            <Text size={12} color="textMuted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+            {subtitleSuffix ? (
+              <Text size={12} color="textMuted" style={{ flexShrink: 0 }}>{`· ${subtitleSuffix}`}</Text>
+            ) : null}
+          </Inline>
         ) : null}
       </Stack>
       {children}
