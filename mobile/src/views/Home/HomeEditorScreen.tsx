@@ -9,6 +9,9 @@ import { useWrites } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 import { runAction } from '../../utils/toast';
 
+/** The list scrolls without its gesture handler, which would cancel a fast drag and leave the row lifted. */
+const SCROLL_HANDLER_PROPS = { enabled: false };
+
 export function HomeEditorScreen({ navigation }: ScreenProps<'HomeEditor'>): ReactNode {
   const writes = useWrites();
   const pagePadding = usePagePadding();
@@ -33,7 +36,7 @@ export function HomeEditorScreen({ navigation }: ScreenProps<'HomeEditor'>): Rea
     <Screen
       header={
         <Header title="Edit Home">
-          <Button label="Done" variant="text" onPress={() => navigation.goBack()} />
+          <Button label="Done" variant="primaryText" onPress={() => navigation.goBack()} />
         </Header>
       }
     >
@@ -43,6 +46,7 @@ export function HomeEditorScreen({ navigation }: ScreenProps<'HomeEditor'>): Rea
         activationDistance={1}
         // Outside the column of handles, a swipe scrolls the list.
         dragHitSlop={{ left: 0, width: pagePadding + DRAG_HANDLE_WIDTH }}
+        {...SCROLL_HANDLER_PROPS}
         onDragEnd={({ from, to }) => from !== to && moveWidget(from, to)}
         containerStyle={{ flex: 1 }}
         contentContainerStyle={{ paddingHorizontal: pagePadding, paddingTop: 12, paddingBottom: 24 }}
