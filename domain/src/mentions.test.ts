@@ -35,6 +35,7 @@ describe('typed mentions', () => {
     ['@Alex see this', '@Alex', 'alex'],
     ['thanks (@alex MORGAN).', '@alex MORGAN', 'alex'],
     ["@Alex's idea", '@Alex', 'alex'],
+    ['Finance/@Alex', '@Alex', 'alex'],
     ['@Alex Morganson', '@Alex', 'alex'],
     ['@Jo Ann Smith, hello', '@Jo Ann Smith', 'joSmith'],
     ['@Jo Ann Smithson', '@Jo Ann', 'jo'],
@@ -51,6 +52,8 @@ describe('typed mentions', () => {
   test.each([
     'write to info@alex.example',
     '@alex@example.test',
+    'read https://example.com/@alex/report',
+    'example.com/blog/@alex',
     '@Alexandra',
     '@ Alex',
     '@Alex Former',

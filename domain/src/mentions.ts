@@ -28,8 +28,8 @@ export interface Mention {
   memberIds: string[];
 }
 
-/** An `@` that continues a word is part of an e-mail address. */
-const MENTION_START_PATTERN = /(?<![\p{L}\p{M}\p{N}_])@/gu;
+/** Skips an `@` in an e-mail address, and one in a link such as `example.com/@alex`. */
+const MENTION_START_PATTERN = /(?<![\p{L}\p{M}\p{N}_]|\w\.[a-z]{2}\S{0,200}\/)@/gu;
 const LEADING_WORD_PATTERN = /^[\p{L}\p{M}\p{N}]*/u;
 const WORD_CONTINUATION_PATTERN = /^[-@_]?[\p{L}\p{M}\p{N}]/u;
 /** In UTF-16 code units, with room for decomposed accents. */
