@@ -3,9 +3,9 @@ import { describeNotification } from './notifications';
 
 const CURRENT_DATE = '2027-01-07';
 
-function getText(kind, targetType, details) {
+function getText(kind, targetType, details, actorName = 'Priya') {
   const notification = { kind, target_type: targetType, target_title: 'Sign the contract', details };
-  return describeNotification(notification, 'Priya', CURRENT_DATE);
+  return describeNotification(notification, actorName, CURRENT_DATE);
 }
 
 test.each([
@@ -56,4 +56,10 @@ test('an excerpt follows the title of its record, and replaces the title of a po
   const details = { excerpt: 'Done.\n\nThanks' };
   expect(getText('comment', 'task', details).body).toBe('Sign the contract\n“Done. Thanks”');
   expect(getText('mentioned', 'post', details).body).toBe('“Done. Thanks”');
+});
+
+test('a long actor name is truncated, and the action is not', () => {
+  expect(getText('comment', 'task', {}, 'A'.repeat(120)).title).toBe(
+    `${'A'.repeat(31)}… commented on your task`,
+  );
 });

@@ -2,6 +2,10 @@ import { z } from 'zod';
 import { type CalendarDate, countDaysBetween } from './dates';
 import { type IssueStatus, type Notification, NOTIFICATION_TARGET_TYPES } from './entities';
 import { idSchema } from './fields';
+import { truncateText } from './text';
+
+/** Keeps the action visible after a long name. */
+const MAX_ACTOR_NAME_LENGTH = 32;
 
 /** The Android channel that the app creates and push messages name. It matches `defaultChannel` in app.json. */
 export const PUSH_CHANNEL_ID = 'default';
@@ -49,9 +53,9 @@ function describeIssueChange({ change, status, severity }: Notification['details
 
 function describeDeadline(dayCount: number): string {
   if (dayCount < -1) return `was due ${-dayCount} days ago`;
-  return (
-    ['was due yesterday', 'is due today', 'is due tomorrow'][dayCount + 1] ?? `is due in ${dayCount} days`
-  );
+  if (dayCount === -1) return 'was due yesterday';
+  if (dayCount === 0) return 'is due today';
+  return dayCount === 1 ? 'is due tomorrow' : `is due in ${dayCount} days`;
 }
 
 function describeAction(notification: NotificationContent, currentDate: CalendarDate): string {
@@ -77,7 +81,8 @@ export function describeNotification(
   currentDate: CalendarDate,
 ): { title: string; body: string } {
   const { kind, target_type: targetType, target_title: targetTitle, details } = notification;
-  const subject = kind === 'due_soon' ? 'Your task' : (actorName ?? 'Someone');
+  const subject =
+    kind === 'due_soon' ? 'Your task' : truncateText(actorName ?? 'Someone', MAX_ACTOR_NAME_LENGTH);
   const title = `${subject} ${describeAction(notification, currentDate)}`;
   if (!details.excerpt) return { title, body: targetTitle };
   const quotation = `“${String(details.excerpt).replace(/\s+/g, ' ')}”`;

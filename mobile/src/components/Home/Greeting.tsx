@@ -15,7 +15,7 @@ export function Greeting(): ReactNode {
   const greeting = getGreeting(useNow().getHours());
   return (
     <Stack gap={0} grow>
-      <Text role="heading" size={18} weight="bold" numberOfLines={2}>{`${greeting}, ${firstName}`}</Text>
+      <Text role="heading" size={18} weight="bold" numberOfLines={3}>{`${greeting}, ${firstName}`}</Text>
       <Text size={14} color="textMuted">
         {formatDate(currentDate, 'long')}
       </Text>

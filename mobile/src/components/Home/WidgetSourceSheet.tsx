@@ -1,10 +1,12 @@
 import type { WidgetKind } from '@throughline/domain/entities';
+import { isEligibleMember } from '@throughline/domain/permissions';
 import { isIndicatorKind, type WidgetConfig } from '@throughline/domain/widgets';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useTable } from '../../hooks/useEntities';
 import { useInitiativeOptions } from '../../hooks/useInitiativeOptions';
 import { useScope } from '../../hooks/useQueries';
+import { useCurrentMember } from '../../hooks/useSession';
 import { ENTITY_ICONS } from '../../theme/appearances';
 import { sortOptions } from '../../utils/options';
 import { Notice, QueryFallback, Row, SelectSheet, Sheet } from '../Common';
@@ -45,6 +47,7 @@ function IndicatorSheet({ kind, onSelect, onClose }: SourceSheetProps): ReactNod
 
 function ScopeSheet({ kind, onSelect, onClose }: SourceSheetProps): ReactNode {
   const [isChoosingInitiative, setIsChoosingInitiative] = useState(false);
+  const canBeAssigned = isEligibleMember(useCurrentMember(), 'member');
   const initiativeOptions = useInitiativeOptions();
   const sheetProps = { subtitle: WIDGET_KIND_DETAILS[kind].label, onClose };
   const subject = kind === 'open_issues' ? 'issues' : 'tasks';
@@ -67,14 +70,16 @@ function ScopeSheet({ kind, onSelect, onClose }: SourceSheetProps): ReactNode {
   return (
     <Sheet {...sheetProps} title={`Which ${subject}?`}>
       <View style={{ marginHorizontal: -16 }}>
-        <Row
-          icon="account-outline"
-          iconColor="secondary"
-          title={WIDGET_SCOPE_LABELS.member}
-          subtitle={`The ${subject} assigned to you`}
-          trailing={null}
-          onPress={() => selectScope('member')}
-        />
+        {canBeAssigned && (
+          <Row
+            icon="account-outline"
+            iconColor="secondary"
+            title={WIDGET_SCOPE_LABELS.member}
+            subtitle={`The ${subject} assigned to you`}
+            trailing={null}
+            onPress={() => selectScope('member')}
+          />
+        )}
         <Row
           icon={ENTITY_ICONS.initiative}
           iconColor="secondary"

@@ -7,24 +7,31 @@ import type { ReactNode } from 'react';
 import { useCurrentDate } from '../../hooks/useSession';
 import { ISSUE_SEVERITY_COLORS, TASK_STATUS_APPEARANCES } from '../../theme/appearances';
 import { describeDueDate } from '../../utils/dueDates';
-import { Inline, Notice, StackedBar, Stat, Text } from '../Common';
+import { Inline, Notice, Stack, StackedBar, Text } from '../Common';
 
 interface FiguresProps {
   summary: WorkSummary;
 }
 
+/** Columns take the width of their labels, because four equal ones break a word on a small phone. */
 export function TaskCounts({ summary }: FiguresProps): ReactNode {
   return (
-    <Inline>
+    <Inline wrap>
       {TASK_STATUSES.map((status) => {
         const count = summary.task_counts[status] ?? 0;
         return (
-          <Stat
-            key={status}
-            value={formatCompactNumber(count)}
-            label={TASK_STATUS_LABELS[status]}
-            color={status === 'todo' || count === 0 ? 'text' : TASK_STATUS_APPEARANCES[status].color}
-          />
+          <Stack key={status} gap={0} style={{ flexGrow: 1 }}>
+            <Text
+              size={18}
+              weight="bold"
+              color={status === 'todo' || count === 0 ? 'text' : TASK_STATUS_APPEARANCES[status].color}
+            >
+              {formatCompactNumber(count)}
+            </Text>
+            <Text size={12} color="textMuted">
+              {TASK_STATUS_LABELS[status]}
+            </Text>
+          </Stack>
         );
       })}
     </Inline>
