@@ -4,6 +4,7 @@ import {
   expectAccessible,
   getButton,
   getVisibleText,
+  selectMenuAction,
   selectOption,
   waitUntilCached,
 } from './support/actions';
@@ -168,6 +169,30 @@ test('a large photo is shrunk upright, survives an offline restart, and is remov
   await getButton(page, 'Remove photo').click();
   await getButton(page, 'Save').click();
   await expect.poll(async () => (await org.viewer.get(imagePath)).status).toBe(404);
+});
+
+test('a post written offline can be liked and commented on, and deleting it returns to the feed', async ({
+  openApp,
+  org,
+}) => {
+  const page = await openApp(org.member, { path: '/feed' });
+  await getButton(page, 'Share an update').click();
+  page.network.setOnline(false);
+  await page.getByLabel('Your post').fill('Written offline');
+  await getButton(page, 'Post').click();
+  await getButton(page, 'Like, 0 likes').click();
+  await getButton(page, '0 comments').click();
+  await page.getByLabel('Add a comment').fill('First comment');
+  await getButton(page, 'Send').click();
+  page.network.setOnline(true);
+  await expect
+    .poll(() => org.viewer.listRecords('post'))
+    .toMatchObject([{ like_count: 1, comment_count: 1 }]);
+  await expect(page.getByTestId('comment')).toHaveCount(1);
+
+  await selectMenuAction(page, 'Delete post', 'Post actions');
+  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await expect(getVisibleText(page, 'No posts yet')).toBeVisible();
 });
 
 test('new posts arrive without moving a scrolled feed, and older pages load on scroll', async ({

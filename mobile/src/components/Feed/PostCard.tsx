@@ -29,7 +29,7 @@ function StatusStrip({ post }: { post: Post }): ReactNode {
   );
 }
 
-/** With `isDetail` the card is the subject of its screen: it shows all the text, and a deletion closes the screen. */
+/** With `isDetail` the card is the subject of its screen, and shows all the text. */
 export function PostCard({ post, isDetail }: { post: Post; isDetail?: boolean }): ReactNode {
   const navigation = useNavigation();
   const initiative = useEntity('initiative', post.initiative_id);
@@ -49,7 +49,6 @@ export function PostCard({ post, isDetail }: { post: Post; isDetail?: boolean })
           entityName="post"
           message={post}
           onEdit={() => navigation.navigate('PostEditor', params)}
-          onDeleted={isDetail ? navigation.goBack : undefined}
         />
       </AuthorHeader>
       {post.kind === 'status_update' && <StatusStrip post={post} />}

@@ -8,31 +8,16 @@ import { HistorySection } from '../../components/History/HistorySection';
 import { IssueProperties } from '../../components/Issues/IssueProperties';
 import { IssueWorkflow } from '../../components/Issues/IssueWorkflow';
 import { Header, RecordScreen, Screen, ScrollContent } from '../../components/Layout';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useNow } from '../../hooks/useNow';
-import { useWrites } from '../../hooks/useSession';
 import type { ScreenProps } from '../../navigation/routes';
 
 function IssueMenu({ issue }: { issue: Issue }): ReactNode {
   const navigation = useNavigation();
-  const writes = useWrites();
-  const confirmAction = useConfirm();
+  const deleteIssue = useDeleteRecord('issue');
   const canEdit = useCanWrite('issue', 'update', issue);
   const canDelete = useCanWrite('issue', 'delete', issue);
-
-  async function deleteIssue(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this issue?',
-      message: 'It is removed for everyone, with its discussion.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await writes.deleteRecord('issue', issue.id);
-    navigation.goBack();
-  }
-
   return (
     <ActionMenu
       title="Issue"
@@ -47,7 +32,7 @@ function IssueMenu({ issue }: { issue: Issue }): ReactNode {
           label: 'Delete issue',
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: deleteIssue,
+          onPress: () => deleteIssue(issue.id, 'It is removed for everyone, with its discussion.'),
         },
       ]}
     />

@@ -1,7 +1,7 @@
 import { chunk, zip } from 'es-toolkit';
 import { Expo, type ExpoPushReceipt, type ExpoPushTicket } from 'expo-server-sdk';
 import { runJobTransaction } from '../../database/transaction';
-import { enqueueJob, type Job } from '../../jobs/job';
+import { enqueueJob, enqueueJobs, type Job } from '../../jobs/job';
 import type { Services, TenantContext } from '../../services';
 import { buildPushMessages, type PushMessage } from './messages';
 import { clearPushTokens } from './repository';
@@ -83,7 +83,10 @@ export const sendPushJob: Job<{ orgId: string; notificationIds: string[] }> = {
 };
 
 export async function enqueuePushJobs(context: TenantContext, ids: readonly string[]): Promise<void> {
-  for (const notificationIds of chunk(ids, Expo.pushNotificationChunkSizeLimit)) {
-    await enqueueJob(context.db, sendPushJob, { orgId: context.organisation.id, notificationIds });
-  }
+  if (ids.length === 0) return;
+  const payloads = chunk(ids, Expo.pushNotificationChunkSizeLimit).map((notificationIds) => ({
+    orgId: context.organisation.id,
+    notificationIds,
+  }));
+  await enqueueJobs(context.db, sendPushJob, payloads);
 }
