@@ -2,16 +2,17 @@ import { escape } from 'es-toolkit';
 import { strToU8, zipSync } from 'fflate';
 
 const RELATIONSHIP_NAMESPACE = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-const STYLES_XML =
-  '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="20"/></cellXfs></styleSheet>';
+const STYLES_XML = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="0&quot;%&quot;"/></numFmts><cellXfs>
+<xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="20"/><xf numFmtId="9"/><xf numFmtId="164"/></cellXfs></styleSheet>`;
 
-type CellInput = string | number | null | { date: string } | { hours: number };
+type CellInput = string | number | null | { date: string } | { hours: number } | { percent: number };
 
 function createCellXml(value: CellInput, address: string) {
   if (value === null) return '';
   if (typeof value === 'number') return `<c r="${address}"><v>${value}</v></c>`;
   if (typeof value === 'string')
     return `<c r="${address}" t="inlineStr"><is><t>${escape(value)}</t></is></c>`;
+  if ('percent' in value) return `<c r="${address}" s="3"><v>${value.percent / 100}</v></c>`;
   if ('hours' in value) return `<c r="${address}" s="2"><v>${value.hours / 24}</v></c>`;
   return `<c r="${address}" s="1"><v>${Date.parse(value.date) / 86_400_000 + 25_569}</v></c>`;
 }

@@ -36,7 +36,7 @@ describe('tasks', () => {
         [await createField('Completed', 'choice', ['Yes', 'No'])]: 'Yes',
         [await createField('Grade', 'choice', ['A', 'A+', 'A-'])]: 'A+',
       };
-      const namesake = await org.addMember('member', org.member.display_name);
+      const sameNameMember = await org.addMember('member', org.member.display_name);
       const [source, target] = [await createImportTarget(org.leader), await createImportTarget(org.leader)];
       const scope = { initiative_id: source.initiative.id };
       const milestone = await org.leader.createRecord('milestone', { ...scope, title: '=Go-live' });
@@ -49,7 +49,7 @@ describe('tasks', () => {
         {
           title: "'+quoted",
           status: 'done',
-          assignee_id: namesake.id,
+          assignee_id: sameNameMember.id,
           estimate_hours: 1 / 3,
           due: '2027-03-04',
         },
@@ -109,9 +109,11 @@ test('the initiative export follows the portfolio filters and imports back', asy
   expect(await listNames({ custom: JSON.stringify(values.custom) })).toEqual(['ERP']);
   expect(await listNames({ health: 'red', status: 'on_hold', owner_id: org.admin.id })).toEqual(['Late']);
 
-  const { body: file } = await org.admin.get('/exports/initiatives.csv');
-  const { body } = await org.admin.post('/imports/initiatives', createUploadForm(file));
-  expect(body).toMatchObject({ skipped_count: 2, warnings: [], preview_rows: [{}, { values }] });
+  for (const separator of ['.', ',']) {
+    const { body: file } = await org.admin.get(`/exports/initiatives.csv?decimal_separator=${separator}`);
+    const { body } = await org.admin.post('/imports/initiatives', createUploadForm(file));
+    expect(body).toMatchObject({ skipped_count: 2, warnings: [], preview_rows: [{}, { values }] });
+  }
 });
 
 describe('time entries', () => {

@@ -3,7 +3,7 @@ import { parseDurationMinutes, toHours } from '@throughline/domain/durations';
 import type { DateOrder } from '@throughline/domain/imports';
 import { COUNT_LIMITS } from '@throughline/domain/limits';
 import { compact, isNotNil, uniq } from 'es-toolkit';
-import type { CellReader } from './importField';
+import type { CellReader } from './importer';
 import { createMatcher } from './matching';
 import { quoteCell } from './ProblemLog';
 import { readDate } from './readDate';
@@ -84,7 +84,7 @@ export function createDurationReader(minutesPerUnit: number): CellReader {
 
 const matchCompletion = createMatcher([true, false], (isDone) => COMPLETION_WORDS[isDone ? 'done' : 'open']);
 
-/** True for a tick, a yes, a completion date, 100%, or 1, which is how a workbook stores 100%. */
+/** True for a tick, a yes, a completion date, 1 or 100%. */
 export const completionReader: CellReader = {
   readCell(cell, { addWarning }) {
     const text = String(cell);

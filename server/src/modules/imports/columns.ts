@@ -2,7 +2,7 @@ import { createValidationError } from '@throughline/domain/errors';
 import { type ImportColumn, type ImportOptions, toMatchKey } from '@throughline/domain/imports';
 import { compact, uniq } from 'es-toolkit';
 import type { Table } from './header';
-import type { ImportField } from './importField';
+import type { ImportField } from './importer';
 import { getCellExcerpt } from './ProblemLog';
 import { type Cell, isFilled } from './sheet';
 

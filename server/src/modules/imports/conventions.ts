@@ -1,7 +1,7 @@
 import type { ImportColumn, ImportOptions } from '@throughline/domain/imports';
 import { isString } from 'es-toolkit';
 import { DATE_ORDERS, DECIMAL_SEPARATORS, HOUR_UNIT_PATTERN, readNumber } from './cellReaders';
-import type { Conventions, ImportField } from './importField';
+import type { Conventions, ImportField } from './importer';
 import { readDate } from './readDate';
 import type { SheetRow } from './sheet';
 

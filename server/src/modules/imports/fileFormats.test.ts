@@ -14,7 +14,7 @@ async function previewFile(org, content, options = {}) {
 const listLocations = (problems) =>
   problems.map((problem) => [problem.row_number, problem.column_name, problem.code]);
 
-describe('spellings of one file', () => {
+describe('variants of one file', () => {
   test.for([
     ['commas', 'Title,Due date,Estimate,Status\nPrüfung,2027-03-22,1.5,In progress\n'],
     ['German Excel', '\ufeffAufgabe;Fällig am;Aufwand;Status\r\nPrüfung;22.03.2027;1,5;in Arbeit\r\n;;;\r\n'],
@@ -72,7 +72,7 @@ describe('spellings of one file', () => {
     '2027',
     '1/2/3',
     '31/12/9999',
-  ])('%s is no date', (text) => {
+  ])('%s is an invalid date', (text) => {
     expect(readDate(text, 'dmy')).toBeNull();
   });
 
@@ -110,6 +110,28 @@ describe('spellings of one file', () => {
     const { values, warnings } = await previewFile(org, ['Title;% Complete', ...rows].join('\n'));
     expect(values.filter(({ status }) => status === 'done').map(({ title }) => title)).toEqual(doneCells);
     expect(listLocations(warnings)).toEqual([[9, '% Complete', 'unknown_value']]);
+  });
+
+  test('a percentage has the same value in a workbook as in a CSV file', async ({ org }) => {
+    const { id } = await org.admin.createRecord('custom_field', {
+      entity: 'task',
+      label: 'Share',
+      type: 'number',
+    });
+    const workbook = createXlsx({
+      Plan: createRowsXml([
+        ['Title', 'Share'],
+        ['A', { percent: 7 }],
+      ]),
+    });
+    const literalSignWorkbook = createXlsx({
+      Plan: createRowsXml([
+        ['Title', 'Share'],
+        ['A', 7],
+      ]).replace('"B2"', '"B2" s="4"'),
+    });
+    for (const content of ['Title,Share\nA,7%', workbook, literalSignWorkbook])
+      expect((await previewFile(org, content)).values).toMatchObject([{ custom: { [id]: 7 } }]);
   });
 
   test('a single column keeps its commas', async ({ org }) => {
@@ -169,7 +191,7 @@ Sign,ERP-1,Task,Done,ERP,Ada King,5b10a,12/Mar/27 12:00 AM,a,b,Notes,5400`,
   });
 });
 
-describe('text that cannot be trusted', () => {
+describe('invalid content', () => {
   test('a regional encoding is an error until the option names it', async ({ org }) => {
     const content = Buffer.from('Title\nPr\xfcfung 5 \x80', 'latin1');
     expect(listLocations((await previewFile(org, content)).errors)).toEqual([

@@ -9,8 +9,7 @@ import { assertWritePermitted } from '../../resources/service';
 import type { MemberContext } from '../../services';
 import { createNotifications } from '../notifications/service';
 import { dateReader, numberReader, textReader } from './cellReaders';
-import type { Importer } from './importer';
-import type { ImportField } from './importField';
+import type { Importer, ImportField } from './importer';
 import { createUnitMatcher } from './matching';
 import {
   createLookupReader,

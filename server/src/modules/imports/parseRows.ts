@@ -5,8 +5,7 @@ import type { ImportOptions } from '@throughline/domain/imports';
 import { chunk, isEqual } from 'es-toolkit';
 import { type MappedColumn, resolveConventions } from './conventions';
 import type { Table } from './header';
-import type { Importer, ParsedRow } from './importer';
-import type { Conventions } from './importField';
+import type { Conventions, Importer, ParsedRow } from './importer';
 import { type ProblemLog, type ProblemReporter, quoteCell } from './ProblemLog';
 import { type Cell, isFilled, type SheetRow } from './sheet';
 

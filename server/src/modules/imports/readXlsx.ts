@@ -10,10 +10,14 @@ const MAX_ROW_NUMBER = 1_048_576;
 /** Deflate expands at most 1,032 times, so one chunk yields at most 4 MB. */
 const INPUT_CHUNK_BYTES = 4096;
 const MILLISECONDS_PER_HOUR = 3_600_000;
+const BUILT_IN_PERCENT_FORMAT_IDS = ['9', '10'];
+/** Captures the attributes and the value of a cell, skipping its formula. */
+const VALUE_CELL_PATTERN = /<c( [^<>]*)>(?:<f[^<]*(?:<\/f>)?)?<v>([^<]+)<\/v>/g;
 
 function assertExpandedSize(byteCount: number): void {
   if (byteCount <= MAX_EXPANDED_BYTES) return;
-  throw createOversizeError(`the XLSX file expands past the limit of ${MAX_EXPANDED_BYTES / 2 ** 20} MB`);
+  const limit = `${MAX_EXPANDED_BYTES / 2 ** 20} MB`;
+  throw createOversizeError(`the XLSX file expands past the limit of ${limit}`, `${limit} unpacked`);
 }
 
 /** Counts the bytes that inflation produces, because the sizes that an archive declares can be false. */
@@ -68,6 +72,41 @@ function countGridCells(xml: string): number {
   return Math.max(extent.row * extent.column, cursor.row);
 }
 
+/** Returns the indexes of the cell styles that show a number as a percentage. */
+function listPercentStyles(stylesXml: string): Set<number> {
+  const formatIds = new Set(BUILT_IN_PERCENT_FORMAT_IDS);
+  const styleIndexes = new Set<number>();
+  let styleIndex: number | undefined;
+  const parser = new Parser();
+  parser.on('openTag', (elementName, getAttributes, decodeEntities) => {
+    const { numFmtId: formatId = '', formatCode = '' } = getAttributes();
+    // A quoted or escaped percent sign is literal text, and does not scale the number.
+    const isPercentFormat = decodeEntities(formatCode)
+      .replace(/"[^"]*"|\\./g, '')
+      .includes('%');
+    if (isPercentFormat) formatIds.add(formatId);
+    if (elementName === 'cellXfs') styleIndex = 0;
+    if (elementName !== 'xf' || styleIndex === undefined) return;
+    if (formatIds.has(formatId)) styleIndexes.add(styleIndex);
+    styleIndex += 1;
+  });
+  parser.parse(stylesXml);
+  return styleIndexes;
+}
+
+/** Makes text of an error such as `#REF!`, which the reader returns as empty, and of `50%`, which it returns as 0.5. */
+function convertCellsToText(sheetXml: string, percentStyles: ReadonlySet<number>): string {
+  const xml = sheetXml.replaceAll(' t="e"', ' t="str"');
+  if (percentStyles.size === 0) return xml;
+  return xml
+    .replaceAll(' t="n"', '')
+    .replace(VALUE_CELL_PATTERN, (cellXml, attributes: string, value: string) => {
+      const isPercentage =
+        !attributes.includes(' t=') && percentStyles.has(Number(/ s="(\d+)"/.exec(attributes)?.[1]));
+      return isPercentage ? `<c${attributes} t="str"><v>${toCell(Number(value) * 100)}%</v>` : cellXml;
+    });
+}
+
 function toCell(value: CellValue | null): Cell {
   // Excel shows 15 significant digits; the rest is the rounding error of a formula.
   if (typeof value === 'number') return Number(value.toPrecision(15));
@@ -81,11 +120,11 @@ function toCell(value: CellValue | null): Cell {
 
 export async function readXlsxSheets(file: Buffer): Promise<Sheet[]> {
   const parts = await extractXmlParts(file);
+  const percentStyles = listPercentStyles(parts.get('xl/styles.xml')?.toString() ?? '<styleSheet/>');
   let cellCount = 0;
   for (const [path, part] of parts) {
     if (!part.includes('sheetData')) continue;
-    // The reader returns an error cell, such as #REF!, as empty. As text it is reported instead of being lost.
-    const xml = part.toString().replaceAll(' t="e"', ' t="str"');
+    const xml = convertCellsToText(part.toString(), percentStyles);
     cellCount += countGridCells(xml);
     parts.set(path, Buffer.from(xml));
   }

@@ -2,7 +2,7 @@ import type { CustomField, Member, Role } from '@throughline/domain/entities';
 import { isEligibleMember } from '@throughline/domain/permissions';
 import { normalizeText, truncateText } from '@throughline/domain/text';
 import { dateReader, isPlaceholder, numberReader, textReader } from './cellReaders';
-import type { CellReader, ImportField } from './importField';
+import type { CellReader, ImportField } from './importer';
 import { createMatcher, createMemberMatcher, type Matcher } from './matching';
 import { quoteCell } from './ProblemLog';
 
@@ -73,13 +73,13 @@ export function createMemberReader(
   };
 }
 
+/** Keeps the punctuation that distinguishes options, as in `A-`, `<10` and `1.5`. */
+function toOptionKey(text: string): string {
+  return normalizeText(text.normalize('NFKC')).replace(/\s|\.$|(?<=\p{L})[-_](?=[\p{L}\d])/gu, '');
+}
+
 function createChoiceReader(options: readonly string[]): CellReader {
-  // Punctuation is significant, as in `A-` and `<10`.
-  const matchOption = createMatcher(
-    options,
-    (option) => [option],
-    (text) => normalizeText(text).replace(/\s/g, ''),
-  );
+  const matchOption = createMatcher(options, (option) => [option], toOptionKey);
   const optionList = truncateText(options.join(', '), MAX_OPTION_LIST_LENGTH);
   return {
     readCell(cell, { addError }) {

@@ -203,22 +203,22 @@ describe('initiative import', () => {
     `Name;Start;End;Budget\n${budgets.map((budget) => `A;2027-01-01;2027-12-31;${budget}`).join('\n')}`;
   const listBudgets = (result) => result.preview_rows.map(({ values }) => values.budget);
 
-  test('asks about 480,000 unless another value or the option settles it', async ({ org }) => {
+  test('asks about 480,000 unless another value or the option determines the separator', async ({ org }) => {
     const options = { dry_run: 'true' };
     expect((await importInitiatives(org.leader, createBudgetFile('480,000', '500'))).errors).toMatchObject([
       { row_number: 2, column_name: 'Budget', code: 'ambiguous_decimal_separator' },
     ]);
-    const settled = await importInitiatives(
+    const inferredResult = await importInitiatives(
       org.leader,
       createBudgetFile('480.000', '€1.200.000,50', '480 000'),
       options,
     );
-    expect(listBudgets(settled)).toEqual([480_000, 1_200_000.5, 480_000]);
-    const answered = await importInitiatives(org.leader, createBudgetFile('480,000'), {
+    expect(listBudgets(inferredResult)).toEqual([480_000, 1_200_000.5, 480_000]);
+    const explicitResult = await importInitiatives(org.leader, createBudgetFile('480,000'), {
       ...options,
       decimal_separator: '.',
     });
-    expect(listBudgets(answered)).toEqual([480_000]);
+    expect(listBudgets(explicitResult)).toEqual([480_000]);
   });
 
   test('a budget column in another currency, or named like a custom field, is not the budget', async ({

@@ -2,7 +2,11 @@ declare module 'saxen' {
   export class Parser {
     on(
       eventName: 'openTag',
-      listener: (elementName: string, getAttributes: () => Record<string, string>) => void,
+      listener: (
+        elementName: string,
+        getAttributes: () => Record<string, string>,
+        decodeEntities: (text: string) => string,
+      ) => void,
     ): void;
     parse(xml: string): void;
   }

@@ -18,9 +18,11 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-export function createOversizeError(message: string): DomainError {
+export function createOversizeError(message: string, limitText: string): DomainError {
   return new DomainError('payload_too_large', message, {
-    field_errors: { file: 'This file holds too much data. Copy the rows to import into a new file.' },
+    field_errors: {
+      file: `This file is over the limit of ${limitText}. Copy what you need into a new file.`,
+    },
   });
 }
 
@@ -28,6 +30,7 @@ export function assertCellCount(cellCount: number): void {
   if (cellCount > MAX_CELL_COUNT)
     throw createOversizeError(
       `the file has at least ${cellCount} cells, over the limit of ${MAX_CELL_COUNT}`,
+      `${MAX_CELL_COUNT / 1e6} million cells`,
     );
 }
 
@@ -45,6 +48,7 @@ export function toSheetRows<Value>(
     if (values.length > MAX_COLUMN_COUNT) {
       throw createOversizeError(
         `row ${rowNumber} has ${values.length} columns, over the limit of ${MAX_COLUMN_COUNT}`,
+        `${MAX_COLUMN_COUNT} columns`,
       );
     }
     const cells = values.map(toCell);

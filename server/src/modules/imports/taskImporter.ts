@@ -29,8 +29,7 @@ import {
   dateReader,
   textReader,
 } from './cellReaders';
-import type { Importer } from './importer';
-import type { ImportField } from './importField';
+import type { Importer, ImportField } from './importer';
 import { createMatcher } from './matching';
 import { quoteCell } from './ProblemLog';
 import { createMemberReader, createStatusReader, toImportField } from './referenceReaders';
