@@ -1,7 +1,8 @@
 import { parseArgs } from 'node:util';
 import { systemClock } from '@throughline/domain/dates';
 import { organisationSettingsSchema, PLANS } from '@throughline/domain/entities';
-import { emailSchema, idSchema, parseInput } from '@throughline/domain/fields';
+import { emailSchema, idSchema } from '@throughline/domain/fields';
+import { MAX_NAME_LENGTH } from '@throughline/domain/limits';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { loadConfig } from './config';
@@ -20,12 +21,28 @@ const USAGE = `usage: npm run admin -- COMMAND
   set-plan --org-id ID --plan full|limited
   list-organisations`;
 
+const EXPECTED_VALUES: Record<string, string> = {
+  name: `1 to ${MAX_NAME_LENGTH} characters`,
+  'admin-email': 'an e-mail address',
+  'time-zone': 'an IANA time zone, such as Europe/Berlin',
+  currency: 'an ISO 4217 code, such as EUR',
+  'org-id': 'a UUID from list-organisations',
+  plan: PLANS.join(' or '),
+};
+
 function parseOptions<Shape extends z.ZodRawShape>(shape: Shape): z.output<z.ZodObject<Shape>> {
   const { values } = parseArgs({
     args: process.argv.slice(3),
     options: mapValues(shape as z.ZodRawShape, () => ({ type: 'string' as const })),
   });
-  return parseInput(z.object(shape), values);
+  const result = z.object(shape).safeParse(values);
+  if (result.success) return result.data;
+  const messages = result.error.issues.map(({ path }) => {
+    const option = String(path[0]);
+    const cause = option in values ? `has the invalid value "${values[option]}"` : 'is missing';
+    return `--${option} ${cause}: expected ${EXPECTED_VALUES[option]}`;
+  });
+  throw new Error(messages.join('\n'));
 }
 
 const commands: Record<string, (services: OperatorServices) => Promise<unknown[]>> = {

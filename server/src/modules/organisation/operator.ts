@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { Organisation, Plan } from '@throughline/domain/entities';
-import { createNotFoundError } from '@throughline/domain/errors';
 import { sql } from 'kysely';
 import { enqueueJob } from '../../jobs/job';
 import type { Services } from '../../services';
@@ -36,7 +35,7 @@ export function setPlan(
 ): Promise<{ org_id: string; plan: Plan }> {
   return ownerDb.transaction().execute(async (db) => {
     if (!(await updateOrganisation(db, orgId, { plan }, clock.now())))
-      throw createNotFoundError('organisation', orgId);
+      throw new Error(`--org-id ${orgId} matches no organisation`);
     await enqueueJob(db, emitOrganisationJob, { org_id: orgId });
     return { org_id: orgId, plan };
   });
