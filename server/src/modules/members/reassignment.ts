@@ -45,7 +45,7 @@ async function reassignRecords(
         ${memberField}::text, ${fieldWrite}::jsonb || jsonb_build_object('version', version + 1))`,
     },
   );
-  await recordActivity(
+  recordActivity(
     context,
     entityName,
     records.map((record) => ({

@@ -4,6 +4,7 @@ import { organisationSchema, organisationSettingsSchema } from '@throughline/dom
 import { assertRole } from '@throughline/domain/permissions';
 import { omit } from 'es-toolkit';
 import { registerReadRoute, registerWriteRoute } from '../../http/routes';
+import { updateSpendUnits } from '../indicators/service';
 import type { ServerModule } from '../serverModule';
 import { listOrganisationOptions } from './options';
 import { emitOrganisation, emitOrganisationJob, updateOrganisation } from './service';
@@ -38,6 +39,7 @@ export const organisationModule: ServerModule = {
           omit(body, ['base_version']),
           context.services.clock.now(),
         );
+        if (body.currency) await updateSpendUnits(context, body.currency);
         return emitOrganisation(context);
       },
     );
