@@ -30,8 +30,9 @@ test("a viewer's open decision follows the work that carries it out", async ({ o
 
   await getButton(leaderPage, 'New initiative').click();
   await fillTextField(leaderPage, 'Name', 'Procurement savings');
+  await fillTextField(leaderPage, 'Budget (EUR)', '480,000');
   await getButton(leaderPage, 'Save').click();
-  await leaderPage.getByTestId('linked-initiative').click();
+  await getButton(leaderPage, 'Open').click();
   await expect(getButton(leaderPage, 'Decision: Cut operating cost')).toBeVisible();
   await getButton(leaderPage, 'Add milestone').click();
   await fillTextField(leaderPage, 'Title', 'Contracts signed');
@@ -51,6 +52,7 @@ test("a viewer's open decision follows the work that carries it out", async ({ o
   const viewerPage = await openApp(org.viewer, { path: `/decisions/${decision.id}` });
   const rollup = viewerPage.getByTestId('rollup');
   await expect(rollup).toContainText('0 / 2');
+  await expect(rollup).toContainText('Spend and budget leave out 1 draft.');
   await expect(getVisibleText(viewerPage, 'Sponsor: Test viewer · Review on 31 Mar 2099')).toBeVisible();
   await expect(getVisibleText(viewerPage, 'Approval recorded by Test leader')).toBeVisible();
 

@@ -30,7 +30,7 @@ export function ActivityRow({
           {` ${action}`}
           <Text size={14}>{subject && ` ${subject}`}</Text>
           <Text size={12} color="textMuted">
-            {` · ${formatElapsedTime(event.created_at, now).replaceAll(' ', '\u00a0')}`}
+            {` ·\u00a0${formatElapsedTime(event.created_at, now).replaceAll(' ', '\u00a0')}`}
           </Text>
         </Text>
         {details.map((detail, index) => (

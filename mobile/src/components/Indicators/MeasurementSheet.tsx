@@ -2,7 +2,7 @@ import type { Measurement } from '@throughline/domain/entities';
 import { amountSchema, dateSchema } from '@throughline/domain/fields';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useCurrentDate } from '../../hooks/useSession';
+import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';
 import type { SheetProps } from '../Common';
 import { AmountField, DateField, FormSheet } from '../Form';
@@ -29,6 +29,7 @@ export function MeasurementSheet({
   ...sheetProps
 }: MeasurementSheetProps): ReactNode {
   const currentDate = useCurrentDate();
+  const { currency } = useOrganisation();
   const form = useZodForm({
     schema: measurementFormSchema,
     defaultValues: { value: measurement?.value, measured_on: measurement?.measured_on ?? currentDate },
@@ -41,6 +42,7 @@ export function MeasurementSheet({
         name="value"
         label={(isSpend ? 'Total spend so far' : 'Value') + (unit && ` (${unit})`)}
         hint={isSpend ? 'Everything spent since the start, not only the latest amount.' : undefined}
+        currency={isSpend ? currency : undefined}
         autoFocus={!measurement}
       />
       <DateField control={form.control} name="measured_on" label="Date" />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Initiative } from '@throughline/domain/entities';
-import { formatCompactNumber, formatMoney, formatShortDate } from '@throughline/domain/format';
+import { formatCompactNumber, formatMoney, formatShortDate, joinDetails } from '@throughline/domain/format';
 import { describeBudgetShare } from '@throughline/domain/indicatorFormat';
 import { type ReactNode, useState } from 'react';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
@@ -12,22 +12,30 @@ import { RecordSpendSheet } from './RecordSpendSheet';
 /** A larger amount would wrap in half the width of a small phone. */
 const MAX_EXACT_AMOUNT = 10_000_000;
 
-function SpendSummary({ spend, budget }: { spend: number; budget: number }): ReactNode {
+function SpendSummary({ initiative }: { initiative: Initiative }): ReactNode {
+  const { budget, actual_spend: spend, spend_indicator_id: indicatorId } = initiative;
   const { currency } = useOrganisation();
+  if (spend === null || indicatorId === null) return null;
   const { label, percent, color } = describeBudgetShare(spend, budget);
-  const isOverspent = spend > budget;
-  if (percent === null && !isOverspent) return null;
+  const isOverspent = color === 'error';
+  const balance =
+    budget !== null && `${formatMoney(Math.abs(budget - spend), currency)} ${isOverspent ? 'over' : 'left'}`;
   return (
     <>
-      <ProgressBar
-        label="Budget used"
-        percent={percent ?? 100}
-        color={isOverspent ? color : 'primary'}
-        showsPercent={false}
-      />
-      <Text size={14} color={color}>
-        {`${label} · ${formatMoney(Math.abs(budget - spend), currency)} ${isOverspent ? 'over' : 'left'}`}
-      </Text>
+      {percent !== null && (
+        <ProgressBar
+          label="Budget used"
+          percent={percent}
+          color={isOverspent ? color : 'primary'}
+          showsPercent={false}
+        />
+      )}
+      <Inline>
+        <Text size={14} color={color} grow>
+          {joinDetails([label, balance])}
+        </Text>
+        <IndicatorPendingBadge indicatorId={indicatorId} />
+      </Inline>
     </>
   );
 }
@@ -55,11 +63,10 @@ export function BudgetSection({ initiative }: { initiative: Initiative }): React
       >
         <Inline>
           <Stat value={formatAmount(spend)} label={spend === null ? 'no spend recorded' : 'spent'} />
-          <Stat value={formatAmount(budget)} label={budget === null ? 'no budget set' : 'budget'} />
+          <Stat value={formatAmount(budget)} label="budget" />
           {indicatorId !== null && <Icon name="chevron-right" />}
         </Inline>
-        {spend !== null && budget !== null && <SpendSummary spend={spend} budget={budget} />}
-        {indicatorId !== null && <IndicatorPendingBadge indicatorId={indicatorId} />}
+        <SpendSummary initiative={initiative} />
       </Card>
       {canRecord && (
         <Button

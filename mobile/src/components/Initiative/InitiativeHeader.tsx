@@ -8,7 +8,7 @@ import { useCurrentDate, useWrites } from '../../hooks/useSession';
 import { useShareFile } from '../../hooks/useShareFile';
 import { INITIATIVE_STATUS_COLORS } from '../../theme/appearances';
 import { createOptions, type Option } from '../../utils/options';
-import { ActionMenu, IconButton, PendingBadge, SelectSheet } from '../Common';
+import { ActionMenu, IconButton, SelectSheet } from '../Common';
 import { Header } from '../Layout';
 import { useDeleteInitiative } from './useDeleteInitiative';
 
@@ -37,7 +37,6 @@ export function InitiativeHeader({ initiative }: { initiative: Initiative }): Re
   const week = schedule && status === 'active' ? ` · Week ${schedule.week} of ${schedule.weekCount}` : '';
   return (
     <Header title={name} subtitle={INITIATIVE_STATUS_LABELS[status] + week}>
-      <PendingBadge id={id} />
       {canEdit && (
         <IconButton
           icon="pencil-outline"

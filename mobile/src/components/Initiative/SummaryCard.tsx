@@ -7,7 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentDate, useOrganisation } from '../../hooks/useSession';
 import { sizes } from '../../theme';
-import { Card, HealthBadge, Icon, Inline, MemberAvatar, ProgressBar, Stat, Text, Touchable } from '../Common';
+import { Card, Icon, Inline, MemberAvatar, ProgressBar, Stat, Text, Touchable } from '../Common';
+import { RecordBadges } from '../Portfolio/CardTitle';
 import { type HealthReasonItem, useHealthReasons } from './useHealthReasons';
 
 type Warning = Pick<HealthReasonItem, 'key' | 'text' | 'color' | 'openCause'>;
@@ -38,7 +39,7 @@ export function SummaryCard({ initiative }: { initiative: Initiative }): ReactNo
         <Text size={14} numberOfLines={2} grow>
           {joinDetails([owner?.display_name, unit?.name])}
         </Text>
-        <HealthBadge health={initiative.health} />
+        <RecordBadges recordId={initiative.id} health={initiative.health} />
       </Inline>
       {warnings.length > 0 && (
         <View style={styles.warnings}>

@@ -2,24 +2,33 @@ import type { Health } from '@throughline/domain/entities';
 import type { ReactNode } from 'react';
 import { HealthBadge, Inline, PendingBadge, Stack, Text } from '../Common';
 
-interface CardTitleProps {
+interface RecordBadgesProps {
   recordId: string;
-  title: string;
   health: Health | null;
-  size?: 16 | 18;
+}
+
+/** Stacked, so that a queued write takes no width from the text beside them. */
+export function RecordBadges({ recordId, health }: RecordBadgesProps): ReactNode {
+  return (
+    <Stack gap={4} align="flex-end">
+      <HealthBadge health={health} />
+      <PendingBadge id={recordId} />
+    </Stack>
+  );
 }
 
 /** The first line of the card of an initiative or a decision. */
-export function CardTitle({ recordId, title, health, size = 18 }: CardTitleProps): ReactNode {
+export function CardTitle({
+  title,
+  size = 18,
+  ...badgeProps
+}: RecordBadgesProps & { title: string; size?: 16 | 18 }): ReactNode {
   return (
     <Inline align="flex-start">
       <Text size={size} weight="bold" numberOfLines={3} grow>
         {title}
       </Text>
-      <Stack gap={4} align="flex-end">
-        <HealthBadge health={health} />
-        <PendingBadge id={recordId} />
-      </Stack>
+      <RecordBadges {...badgeProps} />
     </Inline>
   );
 }

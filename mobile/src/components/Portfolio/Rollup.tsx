@@ -6,11 +6,11 @@ import { useOrganisation } from '../../hooks/useSession';
 import { Card, HealthBadge, Inline, ProgressBar, Stat, Text } from '../Common';
 
 /** The words that follow the amount spent, such as "of €1.4M spent". */
-export function describeBudget(
+function describeBudget(
   { total_budget: budget, actual_spend: spend }: Rollup,
   currency: string,
 ): { label: string; isExceeded: boolean } {
-  if (budget === 0) return { label: 'spent, no budget', isExceeded: false };
+  if (budget === 0) return { label: 'spent', isExceeded: false };
   return { label: `of ${formatCompactNumber(budget, currency)} spent`, isExceeded: spend > budget };
 }
 
@@ -26,6 +26,9 @@ export function RollupCard({ title, initiatives, badge }: RollupCardProps): Reac
   const { currency } = useOrganisation();
   const rollup = calculateRollup(initiatives);
   const budget = describeBudget(rollup, currency);
+  const draftCount = initiatives.filter(
+    (initiative) => initiative.status === 'draft' && (initiative.budget || initiative.actual_spend),
+  ).length;
   return (
     <Card testID="rollup">
       <Inline>
@@ -47,6 +50,11 @@ export function RollupCard({ title, initiatives, badge }: RollupCardProps): Reac
         />
         <Stat value={formatHourTotal(rollup.logged_hours)} label="logged" />
       </Inline>
+      {draftCount > 0 && (
+        <Text size={12} color="textMuted">
+          {`Spend and budget leave out ${formatCount(draftCount, 'draft')}.`}
+        </Text>
+      )}
     </Card>
   );
 }
