@@ -104,6 +104,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
   await sql`
     create index on widgets (org_id, member_id);
     create index on notifications (org_id, member_id, created_at, id);
+    create index on notifications (org_id, target_id, member_id);
     create index notifications_unread on notifications (org_id, member_id, created_at, id) where not read;
     create index tasks_open_in_organisation_by_due on tasks (org_id, due, id) include (initiative_id)
       where status <> 'done' and due is not null;
@@ -114,10 +115,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table due_soon_runs (
       org_id uuid primary key references organisations,
       run_date date not null
-    );
-    create index notifications_due_soon on notifications (org_id, target_id, member_id) where kind = 'due_soon';`.execute(
-    db,
-  );
+    );`.execute(db);
   await enableTenantPolicy(db, 'due_soon_runs');
   await createSearchSchema(db);
 }

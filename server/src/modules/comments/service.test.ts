@@ -46,3 +46,18 @@ test('a mentioned author gets only the mention, and an edit notifies only new me
   ]);
   expect(await org.member.listRecords('notification')).toMatchObject([{ kind: 'mentioned' }]);
 });
+
+test('deleting a comment or a post removes its text from notifications', async ({ org }) => {
+  const post = await org.leader.createRecord('post', { body: 'Post text' });
+  const target = { target_type: 'post', target_id: post.id } as const;
+  const comment = await org.viewer.createRecord('comment', { ...target, body: 'First text' });
+  await org.viewer.createRecord('comment', { ...target, body: 'Second text' });
+  const serializeNotifications = async () => JSON.stringify(await org.leader.listRecords('notification'));
+
+  await org.viewer.deleteRecord('comment', comment.id);
+  expect(await serializeNotifications()).not.toContain('First text');
+  expect(await serializeNotifications()).toContain('Second text');
+  await org.leader.deleteRecord('post', post.id);
+  expect(await serializeNotifications()).not.toMatch(/Post text|Second text/);
+  expect(await org.leader.listRecords('notification')).toHaveLength(2);
+});

@@ -6,6 +6,7 @@ import {
 } from '@throughline/domain/entities';
 import { getRecord } from '../../resources/repository';
 import type { Resource } from '../../resources/resource';
+import { redactComment } from '../notifications/repository';
 import { createNotifications } from '../notifications/service';
 import { createMentionDraft, deriveMessageFields } from '../posts/messages';
 
@@ -21,7 +22,7 @@ export const commentResource: Resource<'comment'> = {
   prepareWrite: deriveMessageFields,
 
   async afterWrite(context, write) {
-    if (!write.current) return;
+    if (!write.current) return redactComment(context, write.record);
     const { target_type: targetType, target_id: targetId } = write.current;
     const target: FieldValues = await getRecord(context, targetType, targetId);
     const mentionDraft = createMentionDraft(write, {

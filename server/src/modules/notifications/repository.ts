@@ -1,5 +1,7 @@
 import { addDays, type CalendarDate } from '@throughline/domain/dates';
+import type { Comment } from '@throughline/domain/entities';
 import { type NotNull, sql } from 'kysely';
+import { updateRows } from '../../resources/repository';
 import type { Services, TenantContext } from '../../services';
 
 /** Lists every organisation with the local date of its last daily run. */
@@ -51,4 +53,17 @@ export function findTasksToRemind({
     .where(({ not, exists }) => not(exists(sentReminder)))
     .$narrowType<{ assignee_id: NotNull; due: NotNull }>()
     .execute();
+}
+
+/** Removes the text of a deleted post, and of its comments, from the notifications that quote it. */
+export async function redactPost(context: TenantContext, postId: string): Promise<void> {
+  await updateRows(context, 'notification', sql<boolean>`target_type = 'post' and target_id = ${postId}`, {
+    target_title: 'Deleted post',
+    details: {},
+  });
+}
+
+export async function redactComment(context: TenantContext, comment: Comment): Promise<void> {
+  const condition = sql<boolean>`target_id = ${comment.target_id} and details ->> 'message_id' = ${comment.id}`;
+  await updateRows(context, 'notification', condition, { details: {} });
 }

@@ -64,7 +64,7 @@ export async function createNotifications(
 export async function markAllRead(context: MemberContext, requestedAt: string | undefined): Promise<void> {
   const memberId = context.actor.id;
   const cutoff = requestedAt ? new Date(requestedAt) : 'infinity';
-  await lockAggregate(context, memberId);
+  lockAggregate(context, memberId);
   await updateRows(
     context,
     'notification',

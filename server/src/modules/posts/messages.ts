@@ -33,6 +33,6 @@ export function createMentionDraft(
     ...target,
     kind: 'mentioned',
     recipientIds: difference(record.mentioned_member_ids, previous?.mentioned_member_ids ?? []),
-    details: { excerpt: truncateText(record.body, MAX_EXCERPT_LENGTH) },
+    details: { message_id: record.id, excerpt: truncateText(record.body, MAX_EXCERPT_LENGTH) },
   };
 }

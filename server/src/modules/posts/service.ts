@@ -7,6 +7,7 @@ import { lockRecord } from '../../resources/service';
 import type { MemberContext } from '../../services';
 import { replacePostImage } from '../images/service';
 import { refreshInitiativeSummaries } from '../initiatives/repository';
+import { redactPost } from '../notifications/repository';
 import { createNotifications } from '../notifications/service';
 import { createMentionDraft, deriveMessageFields } from './messages';
 import { findLatestStatusUpdate } from './repository';
@@ -36,7 +37,7 @@ export const postResource: Resource<'post'> = {
       await refreshInitiativeSummaries(context, [post.initiative_id]);
     }
     // The foreign key deletes the image of a deleted post.
-    if (!current) return;
+    if (!current) return redactPost(context, post.id);
     if (post.image_path !== (previous?.image_path ?? null)) await replacePostImage(context, post);
     await createNotifications(context, [
       createMentionDraft(write, {
