@@ -19,6 +19,12 @@ export function CommentThread({
   });
   const commentCount = Math.max(useEntity(targetType, targetId)?.comment_count ?? 0, comments.length);
   const [visibleCount, setVisibleCount] = useState(BATCH_SIZE);
+  // A new comment must not hide an earlier one, which may be open in the editor.
+  const [openedAt] = useState(() => new Date().toISOString());
+  const hiddenCount = Math.max(
+    0,
+    comments.filter((comment) => comment.created_at < openedAt).length - visibleCount,
+  );
   return (
     <Section title={title} detail={commentCount || undefined}>
       {commentCount > comments.length && (
@@ -26,7 +32,7 @@ export function CommentThread({
           {null}
         </QueryFallback>
       )}
-      {comments.length > visibleCount && (
+      {hiddenCount > 0 && (
         <Button
           variant="text"
           isCompact
@@ -36,7 +42,7 @@ export function CommentThread({
       )}
       {comments.length > 0 && (
         <RowGroup>
-          {comments.slice(-visibleCount).map((comment) => (
+          {comments.slice(hiddenCount).map((comment) => (
             <CommentItem key={comment.id} comment={comment} />
           ))}
         </RowGroup>

@@ -1,7 +1,7 @@
 import type { Comment, Post } from '@throughline/domain/entities';
 import { formatElapsedTime } from '@throughline/domain/format';
 import type { ReactNode } from 'react';
-import { useEntity } from '../../hooks/useEntities';
+import { useEntity, useIsPending } from '../../hooks/useEntities';
 import { useNow } from '../../hooks/useNow';
 import { Inline, MemberAvatar, PendingBadge, Stack, Text } from '../Common';
 
@@ -17,6 +17,7 @@ interface AuthorHeaderProps {
 export function AuthorHeader({ message, feedName, avatarSize, children }: AuthorHeaderProps): ReactNode {
   const author = useEntity('member', message.author_id);
   const elapsedTime = formatElapsedTime(message.created_at, useNow());
+  const isPending = useIsPending(message.id);
   return (
     <Inline>
       <MemberAvatar memberId={message.author_id} size={avatarSize} />
@@ -30,10 +31,12 @@ export function AuthorHeader({ message, feedName, avatarSize, children }: Author
               {feedName}
             </Text>
           ) : null}
-          <Text size={12} color="textMuted" numberOfLines={1} style={{ flexShrink: 0, maxWidth: '100%' }}>
-            {feedName ? `· ${elapsedTime}` : elapsedTime}
-            {message.edited_at ? ' · edited' : ''}
-          </Text>
+          {!isPending && (
+            <Text size={12} color="textMuted" numberOfLines={1} style={{ flexShrink: 0, maxWidth: '100%' }}>
+              {feedName ? `· ${elapsedTime}` : elapsedTime}
+              {message.edited_at ? ' · edited' : ''}
+            </Text>
+          )}
         </Inline>
       </Stack>
       <PendingBadge id={message.id} />
