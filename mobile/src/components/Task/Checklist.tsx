@@ -9,15 +9,16 @@ import { Icon, IconButton, PendingBadge, Row, RowGroup, Section, Touchable } fro
 import { InlineEditor } from './InlineEditor';
 
 interface ChecklistRowProps {
-  taskId: string;
+  task: Task;
   item: ChecklistItem;
   canEdit: boolean;
 }
 
-function ChecklistRow({ taskId, item, canEdit }: ChecklistRowProps): ReactNode {
+function ChecklistRow({ task, item, canEdit }: ChecklistRowProps): ReactNode {
   const writes = useWrites();
   const confirmAction = useConfirm();
-  const [isRenaming, setIsRenaming] = useState(false);
+  // The task's version when renaming began, or null while the item is not being renamed.
+  const [baseVersion, setBaseVersion] = useState<number | null>(null);
 
   async function removeItem(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -26,18 +27,18 @@ function ChecklistRow({ taskId, item, canEdit }: ChecklistRowProps): ReactNode {
       confirmLabel: 'Remove',
       isDestructive: true,
     });
-    if (isConfirmed) await writes.removeChecklistItem(taskId, item.id);
+    if (isConfirmed) await writes.removeChecklistItem(task.id, item.id);
   }
 
-  if (isRenaming) {
+  if (baseVersion !== null) {
     return (
       <View style={styles.editor}>
         <InlineEditor
           label="Checklist item"
           fillColor="background"
           initialText={item.text}
-          onSubmit={(text) => writes.updateChecklistItem(taskId, item.id, { text })}
-          onClose={() => setIsRenaming(false)}
+          onSubmit={(text) => writes.updateChecklistItem(task.id, item.id, { text }, { baseVersion })}
+          onClose={() => setBaseVersion(null)}
         />
       </View>
     );
@@ -48,7 +49,7 @@ function ChecklistRow({ taskId, item, canEdit }: ChecklistRowProps): ReactNode {
       aria-label={item.text}
       aria-checked={item.done}
       disabled={!canEdit}
-      onPress={() => writes.updateChecklistItem(taskId, item.id, { done: !item.done })}
+      onPress={() => writes.updateChecklistItem(task.id, item.id, { done: !item.done })}
       style={styles.checkbox}
     >
       <Icon
@@ -77,7 +78,7 @@ function ChecklistRow({ taskId, item, canEdit }: ChecklistRowProps): ReactNode {
           />
         )
       }
-      onPress={canEdit ? () => setIsRenaming(true) : undefined}
+      onPress={canEdit ? () => setBaseVersion(task.version) : undefined}
     />
   );
 }
@@ -109,7 +110,8 @@ function NewItemRow({ taskId }: { taskId: string }): ReactNode {
   );
 }
 
-export function Checklist({ task: { id, checklist }, canEdit }: { task: Task; canEdit: boolean }): ReactNode {
+export function Checklist({ task, canEdit }: { task: Task; canEdit: boolean }): ReactNode {
+  const { checklist } = task;
   const hasItems = checklist.length > 0;
   if (!hasItems && !canEdit) return null;
   return (
@@ -119,9 +121,9 @@ export function Checklist({ task: { id, checklist }, canEdit }: { task: Task; ca
     >
       <RowGroup>
         {checklist.map((item) => (
-          <ChecklistRow key={item.id} taskId={id} item={item} canEdit={canEdit} />
+          <ChecklistRow key={item.id} task={task} item={item} canEdit={canEdit} />
         ))}
-        {canEdit && <NewItemRow taskId={id} />}
+        {canEdit && <NewItemRow taskId={task.id} />}
       </RowGroup>
     </Section>
   );

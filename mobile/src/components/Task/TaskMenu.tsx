@@ -4,7 +4,7 @@ import type { Task } from '@throughline/domain/entities';
 import { createTaskCopy } from '@throughline/domain/tasks';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useWrites } from '../../hooks/useSession';
 import { showToast } from '../../utils/toast';
@@ -13,14 +13,14 @@ import { ActionMenu } from '../Common';
 export function TaskMenu({ task }: { task: Task }): ReactNode {
   const navigation = useNavigation();
   const writes = useWrites();
-  const confirmAction = useConfirm();
+  const deleteRecord = useDeleteRecord('task');
   const assignee = useEntity('member', task.assignee_id);
   const canCreate = useCanWrite('task', 'create', task);
   const canDelete = useCanWrite('task', 'delete', task);
 
   async function duplicateTask(): Promise<void> {
     const taskId = await writes.createRecord('task', createTaskCopy(task, assignee, randomUUID));
-    navigation.dispatch(StackActions.replace('TaskDetail', { taskId }));
+    navigation.dispatch(StackActions.push('TaskDetail', { taskId }));
     showToast('Task duplicated. This is the copy.', { tone: 'success' });
   }
 
@@ -29,16 +29,8 @@ export function TaskMenu({ task }: { task: Task }): ReactNode {
       task.logged_hours > 0
         ? ` The ${formatHours(task.logged_hours)} logged on it stays in timesheets and totals.`
         : '';
-    const isConfirmed = await confirmAction({
-      title: 'Delete this task?',
-      message: `“${task.title}” will be deleted with its checklist and comments.${timeText}`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await writes.deleteRecord('task', task.id);
-    navigation.goBack();
-    showToast('Task deleted');
+    const message = `“${task.title}” will be deleted with its checklist and comments.${timeText}`;
+    if (await deleteRecord(task.id, message)) showToast('Task deleted');
   }
 
   return (
