@@ -4,7 +4,7 @@ import { sumEntryHours } from '@throughline/domain/timesheets';
 import type { ReactNode } from 'react';
 import { useCurrentDate, useCurrentMember } from '../../hooks/useSession';
 import { Card, Icon, Inline, Text } from '../Common';
-import { useWeekEntries } from '../Time/useWork';
+import { useWeekEntries } from '../Time/workQueries';
 
 export function HoursSummary(): ReactNode {
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useCanWrite, useEntities } from '../../hooks/useEntities';
 import { useCurrentDate } from '../../hooks/useSession';
 import { Button, EmptyState, Section, Text } from '../Common';
-import { useOwnTasks } from '../Time/useWork';
+import { useOwnTasks } from '../Time/workQueries';
 import { CollapsibleHeading } from './CollapsibleHeading';
 import { HoursSummary } from './HoursSummary';
 import { InitiativeFilterRow } from './InitiativeFilterRow';

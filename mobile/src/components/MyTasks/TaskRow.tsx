@@ -28,7 +28,7 @@ interface TaskRowProps {
   isCompleting: boolean;
 }
 
-function describeDue(task: Task, currentDate: CalendarDate): { label: string; color: ColorName } {
+function describeDueWithWeekday(task: Task, currentDate: CalendarDate): { label: string; color: ColorName } {
   const { due } = task;
   const showsWeekday =
     due && getDueGroup(due, currentDate) === 'this_week' && countDaysBetween(currentDate, due) > 1;
@@ -43,7 +43,7 @@ function TaskDetails({ task, groupedBy }: Pick<TaskRowProps, 'task' | 'groupedBy
   const assignee = useEntity('member', task.assignee_id);
   const showsDue = task.status !== 'done' && !(groupedBy === 'due' && task.due === currentDate);
   const details = compact([
-    showsDue && describeDue(task, currentDate),
+    showsDue && describeDueWithWeekday(task, currentDate),
     (task.status !== 'todo' || !showsDue) && {
       label: TASK_STATUS_LABELS[task.status],
       color: TASK_STATUS_APPEARANCES[task.status].color,

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useWrites } from '../../hooks/useSession';
 import { showToast } from '../../utils/toast';
 import { MultiSelectSheet } from '../Common';
-import { useWeekEntries } from './useWork';
+import { useWeekEntries } from './workQueries';
 
 /** Copies one of the member's own entries to other days of its week. */
 export function CopyEntrySheet({ entry, onClose }: { entry: TimeEntry; onClose(): void }): ReactNode {

@@ -12,7 +12,7 @@ import { TASK_STATUS_APPEARANCES } from '../../theme/appearances';
 import { createNameOptions } from '../../utils/options';
 import { Notice, QueryFallback, Row, SearchInput, SelectSheet, Sheet, Stack } from '../Common';
 import { FieldButton } from '../Form';
-import { useOwnTasks } from './useWork';
+import { useOwnTasks } from './workQueries';
 
 const OWN_TASKS_LABEL = 'My tasks';
 

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { useZodForm } from '../../hooks/useZodForm';
 import { Button, Chip, Inline, Notice, Text } from '../Common';
 import { DateField, DurationField, FormSheet, TextField } from '../Form';
-import { useSubmission, useWeekEntries } from './useWork';
+import { useSubmission, useWeekEntries } from './workQueries';
 
 const PRESET_HOURS = [0.25, 0.5, 1, 2, 4, 8];
 

@@ -2,13 +2,13 @@ import { formatHours } from '@throughline/domain/durations';
 import type { TimeEntry } from '@throughline/domain/entities';
 import { formatDate } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useCanWrite, useEntity } from '../../hooks/useEntities';
 import { useCurrentMember, useWrites } from '../../hooks/useSession';
 import { Button, Inline, Notice, Sheet, Stack, Text } from '../Common';
 import { CopyEntrySheet } from './CopyEntrySheet';
 import { TimeEntryForm } from './TimeEntryForm';
-import { useSubmission } from './useWork';
+import { useSubmission } from './workQueries';
 
 interface TimeEntrySheetProps {
   entry: TimeEntry;
@@ -49,22 +49,15 @@ function ReadOnlyEntrySheet({
 
 function EditEntrySheet({ entry, onClose }: TimeEntrySheetProps): ReactNode {
   const writes = useWrites();
-  const confirmAction = useConfirm();
+  const deleteRecord = useDeleteRecord('time_entry');
   const author = useEntity('member', entry.member_id);
   const isOwnEntry = useCurrentMember().id === entry.member_id;
   const [baseVersion] = useState(entry.version);
   const [isCopying, setIsCopying] = useState(false);
 
   async function deleteEntry(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: 'Delete this entry?',
-      message: `${formatHours(entry.hours)} on ${formatDate(entry.work_date, 'long')} will be removed.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await writes.deleteRecord('time_entry', entry.id);
-    onClose();
+    const message = `${formatHours(entry.hours)} on ${formatDate(entry.work_date, 'long')} will be removed.`;
+    if (await deleteRecord(entry.id, message)) onClose();
   }
 
   if (isCopying) return <CopyEntrySheet entry={entry} onClose={onClose} />;

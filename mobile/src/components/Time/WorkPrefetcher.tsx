@@ -10,7 +10,7 @@ import {
   createRecentlyDoneFilter,
   createSubmissionFilter,
   createWeekEntryFilter,
-} from './workFilters';
+} from './workQueries';
 
 /** Unlike `useScope`, it stays subscribed under other screens, so the cache never evicts the scope. */
 function usePrefetch<Name extends EntityName>(entityName: Name, filter: Filter<Name>): void {

@@ -4,7 +4,7 @@ import { formatDate } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { sizes } from '../../theme';
-import { Button, PendingBadge, Row, RowGroup, Sheet } from '../Common';
+import { Button, Notice, PendingBadge, Row, RowGroup, Sheet } from '../Common';
 import { LogTimeSheet } from '../Time/LogTimeSheet';
 import { TimeEntrySheet } from '../Time/TimeEntrySheet';
 import type { TimesheetRow } from './timesheetRows';
@@ -35,6 +35,7 @@ export function CellSheet({ row, date, canLogTime, onClose }: CellSheetProps): R
       footer={canLogTime && !row.isTaskDeleted && logButton}
       onClose={onClose}
     >
+      {entries.length === 0 && <Notice text="This time was removed or moved on another device." />}
       <View style={{ marginHorizontal: -sizes.pagePadding }}>
         <RowGroup>
           {entries.map((entry) => (

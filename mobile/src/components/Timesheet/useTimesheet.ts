@@ -7,7 +7,7 @@ import { usePreference } from '../../hooks/usePreference';
 import { type QueryStatus, useScope } from '../../hooks/useQueries';
 import { useAppSelector, useCurrentMember } from '../../hooks/useSession';
 import { showToast } from '../../utils/toast';
-import { useOwnTasks, useSubmission, useWeekEntries } from '../Time/useWork';
+import { useOwnTasks, useSubmission, useWeekEntries } from '../Time/workQueries';
 import { buildTimesheetRows, type TimesheetRow } from './timesheetRows';
 
 export interface Timesheet {
