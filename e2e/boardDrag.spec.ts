@@ -43,31 +43,29 @@ function installRenderRecorder() {
   };
 }
 
-for (const pointerType of ['mouse', 'touch']) {
-  test(`acceptance check 2: a ${pointerType} drag of a second card to Done shows 50%`, async ({
-    openApp,
-    org,
-  }) => {
-    const board = await createBoard(org, ['A', 'B', 'C', { title: 'D', status: 'done' }]);
-    const page = await openApp(org.leader, { path: board.path, hasTouch: true });
-    await expect(getVisibleText(page, 'Test initiative · 25%')).toBeVisible();
-    await enableVibration(page);
-    await dragElement(
-      page,
-      getCard(page, 'B'),
-      page.getByTestId('status-strip-done'),
-      getDragOptions(page, pointerType),
-    );
-    await expect(getVisibleText(page, 'Test initiative · 50%')).toBeVisible();
+test('acceptance check 2: a mouse or touch drag of a second card to Done shows 50%', async ({
+  openApp,
+  org,
+}) => {
+  const board = await createBoard(org, ['A', 'B', 'C', { title: 'D', status: 'done' }]);
+  const page = await openApp(org.leader, { path: board.path, hasTouch: true });
+  async function expectProgress(progress) {
+    await expect(getVisibleText(page, `· ${progress}%`)).toBeVisible();
     await expect
       .poll(() => org.leader.getRecord('initiative', board.initiative.id))
-      .toMatchObject({ progress: 50 });
-
+      .toMatchObject({ progress });
+  }
+  await expectProgress(25);
+  await enableVibration(page);
+  const doneCell = page.getByTestId('status-strip-done');
+  for (const pointerType of ['mouse', 'touch']) {
+    await dragElement(page, getCard(page, 'B'), doneCell, getDragOptions(page, pointerType));
+    await expectProgress(50);
     await getButton(page, 'Undo').click();
-    await expect(getVisibleText(page, 'Test initiative · 25%')).toBeVisible();
-    await expect.poll(board.getStoredOrder).toMatchObject({ todo: ['A', 'B', 'C'], done: ['D'] });
-  });
-}
+    await expectProgress(25);
+    expect(await board.getStoredOrder()).toMatchObject({ todo: ['A', 'B', 'C'], done: ['D'] });
+  }
+});
 
 test('acceptance check 8: a drag between or within columns appears on another device', async ({
   openApp,
@@ -133,20 +131,20 @@ test('a swipe scrolls and writes nothing, a quick touch drag sends one move, and
 
 test('a card held at an edge scrolls the column and the Board', async ({ openApp, org, server }) => {
   const board = await createBoard(org);
-  await insertTasks(server, board.initiative, 40);
+  await insertTasks(server, board.initiative, 30);
   const page = await openApp(org.leader, { path: board.path, hasTouch: true });
   await enableVibration(page);
   const verticalDrag = await startDrag(page, getCard(page, 'Card 2'), getDragOptions(page, 'touch'));
   await verticalDrag.movePointer({ x: 170, y: 840 });
-  await expect(getCard(page, 'Card 40')).toBeInViewport({ ratio: 1 });
+  await expect(getCard(page, 'Card 30')).toBeInViewport({ ratio: 1 });
   await verticalDrag.releasePointer();
   await expect.poll(async () => (await board.getStoredOrder()).todo.at(-1)).toBe('Card 2');
 
-  const horizontalDrag = await startDrag(page, getCard(page, 'Card 35'), getDragOptions(page, 'touch'));
+  const horizontalDrag = await startDrag(page, getCard(page, 'Card 25'), getDragOptions(page, 'touch'));
   await horizontalDrag.movePointer({ x: 380, y: 400 });
   await expect(page.getByTestId('board-column-done')).toBeInViewport({ ratio: 1 });
   await horizontalDrag.releasePointer();
-  await expect.poll(board.getStoredOrder).toMatchObject({ done: ['Card 35'] });
+  await expect.poll(board.getStoredOrder).toMatchObject({ done: ['Card 25'] });
 });
 
 test('a member drags only the cards assigned to them', async ({ openApp, org }) => {

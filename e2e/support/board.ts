@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { groupTasksByStatus } from '@throughline/domain/tasks';
 import type { TestOrganisation, TestServer } from '@throughline/server/test/testServer';
 import { mapValues } from 'es-toolkit';
@@ -24,7 +24,7 @@ export async function createBoard({ leader }: TestOrganisation, taskInputs: (str
 }
 
 /** Fills the To do column of an empty initiative with "Card 1" to "Card `taskCount`" in one statement. */
-export async function insertTasks({ services }: TestServer, initiative, taskCount: number) {
+export async function insertTasks({ services }: TestServer, initiative, taskCount: number, values = {}) {
   const rows = Array.from({ length: taskCount }, (_, index) => ({
     org_id: initiative.org_id,
     initiative_id: initiative.id,
@@ -32,6 +32,7 @@ export async function insertTasks({ services }: TestServer, initiative, taskCoun
     title: `Card ${index + 1}`,
     status: 'todo',
     position: index,
+    ...values,
   }));
   await services.ownerDb.insertInto('tasks').values(rows).execute();
   await services.ownerDb
@@ -45,14 +46,22 @@ export function getCard(page: Page, title: string) {
   return page.getByTestId('task-card').filter({ has: page.getByText(title, { exact: true }) });
 }
 
-/** Returns the titles of a column's mounted cards from top to bottom. Recycled cells are not in document order. */
+/** Returns the texts from top to bottom. A virtualised list recycles its elements, so document order differs. */
+export function listTextsByPosition(locator: Locator) {
+  return locator.evaluateAll((elements) =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map((element) => (element.querySelector('[dir=auto]') ?? element).textContent),
+  );
+}
+
+/** Covers only the mounted cards. */
 export function listCardTitles(page: Page, status: string) {
-  return page
-    .getByTestId(`board-column-${status}`)
-    .getByTestId('task-card')
-    .evaluateAll((cards) =>
-      cards
-        .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
-        .map((card) => card.querySelector('[dir=auto]').textContent),
-    );
+  return listTextsByPosition(page.getByTestId(`board-column-${status}`).getByTestId('task-card'));
+}
+
+/** Restores the network and foregrounds the app, which synchronises without waiting for its retry delay. */
+export async function reconnectDevice(page) {
+  page.network.setOnline(true);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
