@@ -36,7 +36,7 @@ const test = baseTest.extend<object, { smtpServer: Awaited<ReturnType<typeof sta
         SMTP_URL: smtpServer.url,
         CORS_ORIGINS: process.env.E2E_APP_URL,
       };
-      const command = `tsx server/src/cli.ts create-organisation --name Meridian --admin-email ${ADMIN_EMAIL}`;
+      const command = `tsx server/src/cli.ts create-organisation --name Meridian --admin-email ${ADMIN_EMAIL} --time-zone US/Eastern`;
       await promisify(execFile)('npx', command.split(' '), { env: { ...process.env, ...settings } });
       const server = await startTestServer({ settings, mailer: createSmtpMailer(settings) });
       await provideValue(server);
@@ -73,6 +73,13 @@ test('a new organisation goes from the operator command to a leader who uses a c
     await joinOrganisation(page, 'Hannah Lind');
     await openTab(page, 'More');
     await getButton(page, 'Admin').click();
+  });
+
+  await test.step('sees the time zone that the operator set', async () => {
+    await getButton(page, /^Organisation/).click();
+    await selectOption(page, 'Currency', 'AUD');
+    await expect(getButton(page, 'Time zone: US / Eastern')).toBeVisible();
+    await getButton(page, 'Save').click();
   });
 
   await test.step('builds the unit tree', async () => {

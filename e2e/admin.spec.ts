@@ -1,15 +1,15 @@
 import {
   expectAccessible,
-  fillDateField,
   getButton,
   getVisibleText,
+  pickDate,
   readStorage,
   selectOption,
   waitUntilCached,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-test("deactivation hands over open work, locks the member's open app and erases its cache", async ({
+test("deactivation reassigns open work, locks the member's open app and erases its cache", async ({
   openApp,
   org,
 }) => {
@@ -57,7 +57,7 @@ test("deactivation hands over open work, locks the member's open app and erases 
   await getButton(page, /^Test leader/).click();
   await getButton(page, 'Reactivate member').click();
   await expect(getButton(page, 'Deactivate member')).toBeVisible();
-  await getButton(leaderPage, 'Try again').click();
+  await leaderPage.goto('/');
   await expect(getButton(leaderPage, 'Your profile')).toBeVisible();
 });
 
@@ -134,7 +134,7 @@ test('custom values are edited in place, and an archived field leaves the board 
   await getVisibleText(page, task.title).click();
 
   for (const [label, text] of [
-    ['Reference', ''],
+    ['Reference', ' '],
     ['Score', '1,5'],
   ]) {
     await getButton(page, new RegExp(`^${label}`)).click();
@@ -156,8 +156,7 @@ test('custom values are edited in place, and an archived field leaves the board 
   await page.reload();
   await getVisibleText(page, task.title).click();
   await getButton(page, /^Review/).click();
-  await fillDateField(page, 'Review', '2027-03-12');
-  await getButton(page, 'Save').click();
+  await pickDate(page, '2027-03-12');
   page.network.setOnline(true);
   await expect.poll(getValues).toEqual({ ...expectedValues, [review.id]: '2027-03-12' });
 });

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { Avatar, Badge, Card, Inline, Stack, Text } from '../Common';
 import { ROLE_APPEARANCES } from './roles';
 
+const MAX_LARGE_NAME_LENGTH = 40;
+
 export function RoleBadge({ role }: { role: Role }): ReactNode {
   return <Badge label={ROLE_LABELS[role]} color={ROLE_APPEARANCES[role].color} />;
 }
@@ -13,7 +15,12 @@ export function MemberCard({ member }: { member: Member }): ReactNode {
     <Card style={{ alignItems: 'center', paddingVertical: 20, gap: 12 }}>
       <Avatar name={member.display_name} size={72} />
       <Stack gap={2} style={{ alignSelf: 'stretch' }}>
-        <Text role="heading" size={22} weight="bold" align="center">
+        <Text
+          role="heading"
+          size={member.display_name.length > MAX_LARGE_NAME_LENGTH ? 16 : 22}
+          weight="bold"
+          align="center"
+        >
           {member.display_name}
         </Text>
         <Text size={14} color="textMuted" align="center" selectable>

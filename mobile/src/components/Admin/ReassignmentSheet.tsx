@@ -100,6 +100,7 @@ export function ReassignmentSheet({
       title={isDeactivation ? 'Deactivate this member?' : 'Reassign open work'}
       subtitle={member.display_name}
       submitLabel={isDeactivation ? 'Deactivate' : 'Reassign'}
+      isDestructive={isDeactivation}
       form={form}
       onClose={onClose}
     >

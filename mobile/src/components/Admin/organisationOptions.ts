@@ -1,4 +1,5 @@
 import type { OrganisationOptions } from '@throughline/domain/accounts';
+import { uniqBy } from 'es-toolkit';
 import { type QueryStatus, useReport } from '../../hooks/useQueries';
 import { useOrganisation } from '../../hooks/useSession';
 import type { Option } from '../../utils/options';
@@ -8,12 +9,16 @@ export function formatTimeZone(timeZone: string): string {
   return timeZone.replaceAll('_', ' ').replaceAll('/', ' / ');
 }
 
-/** Until the lists have loaded, each holds only the organisation's current value. */
+/** The operator can set a code that the server does not list, such as the alias `US/Eastern`. */
+function includeCode(entries: OrganisationOptions['currencies'], code: string): typeof entries {
+  return uniqBy([...entries, { code, name: '' }], (entry) => entry.code);
+}
+
 export function useOrganisationOptions(): QueryStatus & { timeZones: Option[]; currencies: Option[] } {
   const { time_zone: timeZone, currency } = useOrganisation();
   const { data, ...status } = useReport<OrganisationOptions>('/organisation/options', {}, []);
-  const timeZones = data?.time_zones ?? [{ code: timeZone, name: '' }];
-  const currencies = data?.currencies ?? [{ code: currency, name: '' }];
+  const timeZones = includeCode(data?.time_zones ?? [], timeZone);
+  const currencies = includeCode(data?.currencies ?? [], currency);
   return {
     ...status,
     timeZones: timeZones.map(({ code, name }) => ({

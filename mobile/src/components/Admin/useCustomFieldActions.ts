@@ -3,7 +3,12 @@ import { DomainError } from '@throughline/domain/errors';
 import { formatCount } from '@throughline/domain/format';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import { useConfirm } from '../../hooks/useConfirm';
+import { mapToFieldErrors } from '../Account/fieldErrors';
 import { useAdminWrites } from './useAdminWrites';
+
+const throwRestoreError = mapToFieldErrors({
+  already_exists: { label: 'Another field has this label. Rename one of them first.' },
+});
 
 /** Returns the records that a `resource_in_use` error counts, such as "3 tasks". Rethrows any other error. */
 export function describeFieldUsage(error: unknown, entity: CustomField['entity']): string {
@@ -22,7 +27,7 @@ export function useCustomFieldActions(): CustomFieldActions {
   const confirmAction = useConfirm();
 
   function setArchived(field: CustomField, archived: boolean): Promise<unknown> {
-    return writes.updateRecord('custom_field', field.id, { archived });
+    return writes.updateRecord('custom_field', field.id, { archived }).catch(throwRestoreError);
   }
 
   async function offerArchiving(field: CustomField, error: unknown): Promise<boolean> {

@@ -41,7 +41,7 @@ export function CustomFieldInput<Values extends FieldValues>({
         ref={ref}
         label={field.label}
         value={value ?? ''}
-        onChangeText={(text) => onChange(text || null)}
+        onChangeText={(text) => onChange(text.trim() ? text : null)}
         onBlur={onBlur}
         hasError={Boolean(error)}
         autoFocus={isStandalone}

@@ -3,6 +3,7 @@ import { type CustomValues, customValuesSchema, dateSchema } from '@throughline/
 import { formatDate, formatNumber } from '@throughline/domain/format';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
+import { useAdapters, useCurrentDate } from '../../hooks/useSession';
 import { useZodForm } from '../../hooks/useZodForm';
 import { PropertyRow, SelectSheet, Sheet, Text } from '../Common';
 import { FormSheet } from '../Form';
@@ -47,6 +48,20 @@ function InputSheet({ field, value, onChange, onClose }: ValueSheetProps): React
   );
 }
 
+/** An empty date needs no form around the picker, because there is nothing to clear. */
+function EmptyDatePicker({ field, onChange, onClose }: ValueSheetProps): ReactNode {
+  const { DatePicker } = useAdapters();
+  const currentDate = useCurrentDate();
+  return (
+    <DatePicker
+      title={field.label}
+      value={currentDate}
+      onSelect={(date) => onChange({ [field.id]: date })}
+      onClose={onClose}
+    />
+  );
+}
+
 function formatCustomValue(field: CustomField, value: string | number): string {
   if (typeof value === 'number') return formatNumber(value, 6);
   return field.type === 'date' && dateSchema.safeParse(value).success ? formatDate(value) : value;
@@ -63,7 +78,12 @@ export function CustomFieldRow({ field, values, onChange }: CustomFieldRowProps)
   const [isOpen, setIsOpen] = useState(false);
   const value = values[field.id] ?? null;
   const text = value === null ? 'Not set' : formatCustomValue(field, value);
-  const ValueSheet = field.type === 'choice' ? ChoiceSheet : InputSheet;
+  const ValueSheet = {
+    text: InputSheet,
+    number: InputSheet,
+    choice: ChoiceSheet,
+    date: value ? InputSheet : EmptyDatePicker,
+  }[field.type];
   return (
     <>
       <PropertyRow

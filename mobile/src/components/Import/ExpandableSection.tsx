@@ -1,10 +1,9 @@
 import { formatNumber } from '@throughline/domain/format';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import type { ColorName } from '../../theme';
-import { Button, RowGroup, Section, Text } from '../Common';
+import { PagedItems, RowGroup, Section, Text } from '../Common';
 
-const INITIAL_ITEM_COUNT = 5;
-const ITEM_COUNT_STEP = 25;
+const PAGE_SIZE = 10;
 
 interface ExpandableSectionProps<Item> {
   title: string;
@@ -23,29 +22,22 @@ export function ExpandableSection<Item>({
   totalCount,
   renderItem,
 }: ExpandableSectionProps<Item>): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ITEM_COUNT);
   if (items.length === 0) return null;
   const itemCount = totalCount ?? items.length;
-  const hasHiddenItems = items.length > visibleCount;
   return (
     <Section title={title} titleColor={titleColor} detail={formatNumber(itemCount)}>
-      <RowGroup>
-        {items.slice(0, visibleCount).map(renderItem)}
-        {hasHiddenItems && (
-          <Button
-            variant="text"
-            isCompact
-            label="Show more"
-            accessibilityLabel={`Show more: ${title}`}
-            onPress={() => setVisibleCount(visibleCount + ITEM_COUNT_STEP)}
-          />
+      <PagedItems items={items} pageSize={PAGE_SIZE}>
+        {(visibleItems) => (
+          <>
+            <RowGroup>{visibleItems.map(renderItem)}</RowGroup>
+            {visibleItems.length === items.length && itemCount > items.length && (
+              <Text size={12} color="textMuted">
+                And {formatNumber(itemCount - items.length)} more.
+              </Text>
+            )}
+          </>
         )}
-      </RowGroup>
-      {!hasHiddenItems && itemCount > items.length && (
-        <Text size={12} color="textMuted">
-          And {formatNumber(itemCount - items.length)} more.
-        </Text>
-      )}
+      </PagedItems>
     </Section>
   );
 }

@@ -8,6 +8,7 @@ import { TRANSFER_TIMEOUT_MS } from '../../config';
 import { useAdapters, useOrganisation, useSession } from '../../hooks/useSession';
 import type { LocalFile } from '../../sync/commands';
 import { getErrorMessage } from '../../utils/errorMessages';
+import { hideToast } from '../../utils/toast';
 
 /** Android's file providers report a CSV file under any of the types after the first. */
 const MIME_TYPES = [
@@ -53,6 +54,7 @@ export function useImport(initiativeId: string | undefined): ImportFlow {
     const data = new FormData();
     data.append('column_mapping', JSON.stringify(columnMapping));
     data.append('file', await fileStore.createUploadPart(file));
+    hideToast();
     setIsUploading(true);
     return session
       .sendOnlineWrite<ImportResult>({

@@ -28,7 +28,7 @@ export function AcceptInvitationScreen({ navigation, route }: ScreenProps<'Accep
   // The link can arrive while this screen is already open.
   useEffect(() => setValue('code', linkedCode), [setValue, linkedCode]);
   return (
-    <BrandPage title="Join your company" subtitle="Enter the code from your invitation e-mail.">
+    <BrandPage title="Join your company" subtitle="Enter the code from your invitation.">
       <TextField
         control={control}
         name="code"

@@ -47,16 +47,16 @@ function RequestStep({ email, onContinue, onBack }: RequestStepProps): ReactNode
   );
 }
 
-function PasswordStep({ code, email, onBack }: { code: string; email?: string; onBack(): void }): ReactNode {
+function PasswordStep({ email, onBack }: { email?: string; onBack(): void }): ReactNode {
   const engine = useSyncEngine();
   const { control, submitForm } = useZodForm({
     schema: resetPasswordSchema,
-    defaultValues: { code, password: '' },
+    defaultValues: { code: '', password: '' },
     onSubmit: (values) => engine.signIn('/auth/reset-password', values).catch(throwFieldError),
   });
   return (
     <BrandPage
-      title="Check your e-mail"
+      title="Check your inbox"
       subtitle={
         email ? `If ${email} has an account, a code is on its way.` : 'Enter the code that we sent you.'
       }
@@ -81,10 +81,9 @@ export function ResetPasswordScreen({
   navigation,
   route: { params },
 }: ScreenProps<'ResetPassword'>): ReactNode {
-  const [hasCode, setHasCode] = useState(Boolean(params?.code));
+  const [hasCode, setHasCode] = useState(false);
   const [requestedEmail, setRequestedEmail] = useState<string>();
-  if (hasCode)
-    return <PasswordStep code={params?.code ?? ''} email={requestedEmail} onBack={() => setHasCode(false)} />;
+  if (hasCode) return <PasswordStep email={requestedEmail} onBack={() => setHasCode(false)} />;
   return (
     <RequestStep
       email={requestedEmail ?? params?.email ?? ''}

@@ -10,7 +10,7 @@ declare module '../../navigation/routes' {
     SignIn: undefined;
     NoMembership: undefined;
     AcceptInvitation: { code?: string } | undefined;
-    ResetPassword: { email?: string; code?: string } | undefined;
+    ResetPassword: { email?: string } | undefined;
     Profile: undefined;
   }
 }

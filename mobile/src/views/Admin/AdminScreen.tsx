@@ -61,7 +61,7 @@ export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactNode {
             />
           </RowGroup>
           <Text size={12} color="textMuted" align="center">
-            Changes in Admin are saved online only.
+            Changes here need a connection.
           </Text>
         </QueryFallback>
       </ScrollContent>
