@@ -60,7 +60,8 @@ async function runSchedule(apps, initiativeId, steps) {
   for (const { appIndex, operation, amount } of steps) {
     const app = apps[appIndex];
     const tasks = Object.values(app.getTables().task);
-    if (operation in WRITES && tasks.length === 0) continue;
+    // An app that restarted offline before its first cache save shows no screen to write from.
+    if (operation in WRITES && (tasks.length === 0 || !app.getState().session.account)) continue;
     const text = randomUUID();
     const input = {
       app,

@@ -82,6 +82,15 @@ describe('last write wins per field', () => {
     await expect.poll(() => listPayloads('write.overwritten')).toMatchObject(expectedNotices);
   });
 
+  test("a write stamped with the record's updated_at does not lose to the create", async ({ org }) => {
+    const task = await createTask(org);
+    const response = await org.member.patch(`/tasks/${task.id}`, {
+      title: 'Slow clock',
+      updated_at: task.updated_at,
+    });
+    expect([response.status, response.body.title]).toEqual([200, 'Slow clock']);
+  });
+
   test('a future updated_at does not block later writes', async ({ org }) => {
     const task = await createTask(org);
     await org.member.updateRecord('task', task.id, {

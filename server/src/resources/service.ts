@@ -158,6 +158,8 @@ export async function createRecord<Name extends EntityName>(
   createInput: CreateInput<Name> & WriteMetadata,
 ): Promise<Entity<Name>> {
   const input = createInput as FieldValues;
+  // Precedes the record's updated_at, so that a write stamped after updated_at never loses to the create.
+  const write = createFieldWrite(context, null, createInput.updated_at);
   const record = buildNewRecord(context, entityName, input);
   const parent = listReferencedIds(entityName, input).find(({ reference }) => reference.inherit)?.reference;
   if (parent) {
@@ -174,7 +176,6 @@ export async function createRecord<Name extends EntityName>(
   await assertWritePermitted(context, entityName, 'create', record);
 
   const { prepareWrite } = getResource(context.services.resources, entityName);
-  const write = createFieldWrite(context, null, createInput.updated_at);
   const writtenAt = new Date(write.timestamp).toISOString();
   const serverValues = await prepareWrite?.(context, {
     ...describeWrite(null, record),

@@ -49,8 +49,8 @@ export async function insertRecords(
     ? { ...context, events: new EventBuffer(context.organisation.id) }
     : context;
 
-  const records = inputs.map((input) => buildNewRecord(context, entityName, input));
   const fieldWrites = { [CREATE_PATH]: createFieldWrite(context, null, undefined) };
+  const records = inputs.map((input) => buildNewRecord(context, entityName, input));
   for (const batch of chunk(records, WRITE_BATCH_SIZE)) {
     const rows = batch.map((record) => ({ ...record, field_writes: fieldWrites }));
     await insertRows(writeContext, entityName, rows);
