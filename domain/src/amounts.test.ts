@@ -22,7 +22,7 @@ test.each([
   expect(parseAmount(input, ',')).toEqual({ isValid: true, value });
 });
 
-test.each(['', '-', 'abc', '1,5,0', '1.2.3', '1e5', '1.2M'])('%j is refused', (input) => {
+test.each(['', '-', 'abc', '1,5,0', '1.2.3', '1e5', '1.2M', '10 20'])('%j is refused', (input) => {
   expect(parseAmount(input, '.')).toEqual({ isValid: false, message: 'Enter a number' });
 });
 

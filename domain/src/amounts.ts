@@ -7,6 +7,9 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^[-+]?(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?$/,
 };
 
+/** A space between digits that does not start a group of three, as in `10 20`. */
+const MISPLACED_SPACE_PATTERN = /\d\s+(?!\d{3}(?!\d))\d/;
+
 /** Removes spaces, apostrophe grouping, a percent sign and a currency symbol or ISO code. */
 function stripAmountDecorations(input: string): string {
   return input
@@ -18,6 +21,7 @@ function stripAmountDecorations(input: string): string {
 
 /** Reads `input` under one separator convention. Returns null where it is not a number in that convention. */
 export function readAmount(input: string, decimalSeparator: DecimalSeparator): number | null {
+  if (MISPLACED_SPACE_PATTERN.test(input)) return null;
   const text = stripAmountDecorations(input);
   if (!/\d/.test(text) || !NUMBER_PATTERNS[decimalSeparator].test(text)) return null;
   const groupSeparator = decimalSeparator === '.' ? ',' : '.';
