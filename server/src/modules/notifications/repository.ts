@@ -1,7 +1,8 @@
 import { addDays, type CalendarDate } from '@throughline/domain/dates';
-import type { Comment } from '@throughline/domain/entities';
+import type { Comment, Notification } from '@throughline/domain/entities';
 import { type NotNull, sql } from 'kysely';
 import { updateRows } from '../../resources/repository';
+import type { Condition } from '../../resources/resource';
 import type { Services, TenantContext } from '../../services';
 
 /** Lists every organisation with the local date of its last daily run. */
@@ -55,9 +56,19 @@ export function findTasksToRemind({
     .execute();
 }
 
+/** Locks the rows in the order of their ids, because concurrent updates by member and by target overlap. */
+export async function updateNotifications(
+  context: TenantContext,
+  condition: Condition,
+  values: Partial<Notification>,
+): Promise<void> {
+  const lockedRows = sql<boolean>`id in (select id from notifications where ${condition} order by id for update)`;
+  await updateRows(context, 'notification', lockedRows, values);
+}
+
 /** Removes the text of a deleted post, and of its comments, from the notifications that quote it. */
 export async function redactPost(context: TenantContext, postId: string): Promise<void> {
-  await updateRows(context, 'notification', sql<boolean>`target_type = 'post' and target_id = ${postId}`, {
+  await updateNotifications(context, sql<boolean>`target_type = 'post' and target_id = ${postId}`, {
     target_title: 'Deleted post',
     details: {},
   });
@@ -65,5 +76,5 @@ export async function redactPost(context: TenantContext, postId: string): Promis
 
 export async function redactComment(context: TenantContext, comment: Comment): Promise<void> {
   const condition = sql<boolean>`target_id = ${comment.target_id} and details ->> 'message_id' = ${comment.id}`;
-  await updateRows(context, 'notification', condition, { details: {} });
+  await updateNotifications(context, condition, { details: {} });
 }

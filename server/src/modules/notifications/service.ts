@@ -2,10 +2,11 @@ import type { Notification } from '@throughline/domain/entities';
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { lockAggregate } from '../../resources/locks';
-import { insertRows, updateRows } from '../../resources/repository';
+import { insertRows } from '../../resources/repository';
 import type { MemberContext, TenantContext } from '../../services';
 import { enqueuePushJobs } from '../push/jobs';
 import { findActivePushTokens } from '../push/repository';
+import { updateNotifications } from './repository';
 
 interface NotificationContent extends Pick<
   Notification,
@@ -65,9 +66,8 @@ export async function markAllRead(context: MemberContext, requestedAt: string | 
   const memberId = context.actor.id;
   const cutoff = requestedAt ? new Date(requestedAt) : 'infinity';
   lockAggregate(context, memberId);
-  await updateRows(
+  await updateNotifications(
     context,
-    'notification',
     sql<boolean>`member_id = ${memberId} and not read and created_at <= ${cutoff}`,
     { read: true },
   );
