@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { expectAccessible, getButton, getVisibleText, waitUntilCached } from './support/actions';
 import { expect, test } from './support/fixtures';
-import { startDrag } from './support/gestures';
+import { startDrag, swipeElement } from './support/gestures';
 
 async function createMeasuredIndicator(org) {
   const initiative = await org.leader.createRecord('initiative', { name: 'Procurement' });
@@ -47,9 +47,7 @@ test('widgets are added, dragged with touch and removed, and the order survives 
   await longPress.releasePointer();
   await expectAccessible(page);
   const handles = page.getByTestId('drag-handle');
-  const drag = await startDrag(page, handles.first(), { pointerType: 'touch' });
-  for (const index of [1, 2]) await drag.movePointer(handles.nth(index));
-  await drag.releasePointer();
+  await swipeElement(page, handles.first(), { y: 160 });
   await expect(rows).toHaveText([/Task counts/, /Open issues/, /KPI tile/]);
   await getButton(page, /^Actions for Open issues/).click();
   await getButton(page, 'Move up').click();

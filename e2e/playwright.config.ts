@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './support/chromium';
 
 export default defineConfig({
-  testMatch: '*.spec.ts',
+  projects: [
+    { name: 'tests', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
+  ],
   outputDir: '../test-results',
   globalSetup: ['../server/test/createTemplateDatabase.ts', './support/serveApp.ts'],
   fullyParallel: true,

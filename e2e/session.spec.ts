@@ -45,6 +45,18 @@ test('acceptance check 3: an end date before the start date is refused', async (
   expect(await org.leader.listRecords('initiative')).toEqual([]);
 });
 
+test('an editor keeps its text when someone else deletes the record', async ({ openApp, org }) => {
+  const { id } = await org.leader.createRecord('initiative');
+  const page = await openApp(org.leader, { path: `/initiative-editor?initiativeId=${id}` });
+  await page.getByLabel('Description').fill('Typed text');
+  await waitUntilCached(page, 'Test initiative');
+  await org.admin.deleteRecord('initiative', id);
+  await expect.poll(() => readStorage(page)).not.toContain('Test initiative');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('That initiative no longer exists.');
+  await expect(page.getByLabel('Description')).toHaveValue('Typed text');
+});
+
 test('sign-in explains a wrong password and an unreachable server', async ({ openApp, org }) => {
   const page = await openApp(null);
   await submitSignIn(page, { email: org.member.email, password: 'incorrect-password' });

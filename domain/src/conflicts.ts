@@ -21,7 +21,7 @@ export interface FieldWrite {
 export type FieldWrites = Record<string, FieldWrite>;
 export const CREATE_PATH = '*';
 
-export interface ConflictResolution {
+interface ConflictResolution {
   /** The changes that win and differ from the stored value. */
   acceptedChanges: FieldValues;
   conflictingFields: string[];

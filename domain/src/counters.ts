@@ -1,6 +1,6 @@
 import { type AnyEntity, type EntityName, getEntityDefinition } from './entities';
 
-export interface CounterDelta {
+interface CounterDelta {
   entityName: EntityName;
   id: string;
   amounts: Record<string, number>;

@@ -1,4 +1,13 @@
-/** A `YYYY-MM-DD` string. Arithmetic runs on day numbers, so no time zone or DST change affects it. */
+import dayjs from 'dayjs';
+import isoWeek from 'dayjs/plugin/isoWeek.js';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+dayjs.extend(isoWeek);
+
+const DATE_FORMAT = 'YYYY-MM-DD';
+
+/** A `YYYY-MM-DD` string. Arithmetic runs in UTC, so no time zone or DST change affects it. */
 export type CalendarDate = string;
 
 export interface Clock {
@@ -28,8 +37,7 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 
 /** Returns the Monday of the ISO week that contains `date`. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
-  const daysSinceMonday = (new Date(`${date}T00:00:00Z`).getUTCDay() + 6) % 7;
-  return addDays(date, -daysSinceMonday);
+  return dayjs.utc(date).startOf('isoWeek').format(DATE_FORMAT);
 }
 
 export function getWeekEnd(date: CalendarDate): CalendarDate {
@@ -49,28 +57,21 @@ export function getWeekRange(date: CalendarDate): DateRange {
 
 /** Returns the calendar month that lies `monthOffset` months after the one that contains `date`. */
 export function getMonthRange(date: CalendarDate, monthOffset = 0): DateRange {
-  const [year, monthIndex] = [Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + monthOffset];
-  return {
-    start_date: fromDayNumber(Date.UTC(year, monthIndex, 1) / MILLISECONDS_PER_DAY),
-    end_date: fromDayNumber(Date.UTC(year, monthIndex + 1, 0) / MILLISECONDS_PER_DAY),
-  };
+  const month = dayjs.utc(date).startOf('month').add(monthOffset, 'month');
+  return { start_date: month.format(DATE_FORMAT), end_date: month.endOf('month').format(DATE_FORMAT) };
 }
 
 /** An ISO week belongs to the year that contains its Thursday. */
 export function getIsoWeek(date: CalendarDate): { year: number; week: number } {
-  const thursday = addDays(getWeekStart(date), 3);
-  const year = thursday.slice(0, 4);
-  return { year: Number(year), week: Math.floor(countDaysBetween(`${year}-01-01`, thursday) / 7) + 1 };
+  return { year: dayjs.utc(date).isoWeekYear(), week: dayjs.utc(date).isoWeek() };
 }
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toLocalCalendarDate(instant: Date): CalendarDate {
-  return fromDayNumber(
-    Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()) / MILLISECONDS_PER_DAY,
-  );
+  return dayjs(instant).format(DATE_FORMAT);
 }
 
 /** Returns local noon, which exists on every date whatever the DST rules, for pickers and formatters. */
 export function toLocalNoon(date: CalendarDate): Date {
-  return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8, 10)), 12);
+  return dayjs(`${date}T12:00`).toDate();
 }

@@ -27,7 +27,7 @@ export const ERROR_STATUS_CODES = {
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 
 /** Machine-readable values that accompany an error, such as `remaining_minutes` or `record_count`. */
-export interface ErrorDetails {
+interface ErrorDetails {
   field_errors?: Record<string, string>;
   [name: string]: unknown;
 }

@@ -18,7 +18,7 @@ interface IndexEntry {
 }
 
 /** Members with their normalised names, keyed by the leading word of the name. */
-export type NameIndex = ReadonlyMap<string, readonly IndexEntry[]>;
+type NameIndex = ReadonlyMap<string, readonly IndexEntry[]>;
 
 export interface Mention {
   /** The range of `@name` in the body. `end` is exclusive. */

@@ -2,6 +2,7 @@ import { groupBy } from 'es-toolkit';
 import type { OrgUnit } from './entities';
 import { DomainError } from './errors';
 import { assertWithinLimit } from './limits';
+import { compareText } from './text';
 
 type UnitNode = Pick<OrgUnit, 'id' | 'name' | 'parent_id'>;
 
@@ -14,7 +15,7 @@ export function flattenUnitTree<Unit extends UnitNode>(
   const listSubtree = (id: string, depth: number): { unit: Unit; depth: number }[] =>
     (unitsByParent[id] ?? [])
       .filter((unit) => unit.id !== parentId)
-      .sort((first, second) => first.name.localeCompare(second.name))
+      .sort((first, second) => compareText(first.name, second.name))
       .flatMap((unit) => [{ unit, depth }, ...listSubtree(unit.id, depth + 1)]);
   return listSubtree(parentId ?? '', 0);
 }

@@ -11,7 +11,7 @@ import { DomainError } from './errors';
 
 export type Actor = Pick<Member, 'id' | 'role'>;
 
-export interface WriteRequest<Name extends EntityName> {
+interface WriteRequest<Name extends EntityName> {
   actor: Actor;
   action: WriteAction;
   /** The stored record, or the new record for a create. */

@@ -12,6 +12,7 @@ import {
 } from './entities';
 import type { CustomValues } from './fields';
 import { flattenUnitTree, listSubtreeIds } from './orgUnits';
+import { compareText } from './text';
 
 /** A null or absent filter matches every initiative. */
 export interface PortfolioFilters {
@@ -31,8 +32,6 @@ interface UnitGroup {
   /** Those of the unit and of its descendants. */
   initiatives: Initiative[];
 }
-
-const compareNames = new Intl.Collator().compare;
 
 /** The health that lists and totals use. A closed initiative has none. */
 export function getReportedHealth({ status, health }: Pick<Initiative, 'status' | 'health'>): Health | null {
@@ -89,7 +88,7 @@ export function sortInitiatives(initiatives: readonly Initiative[]): Initiative[
   return [...initiatives].sort(
     (first, second) =>
       getHealthRank(getReportedHealth(second)) - getHealthRank(getReportedHealth(first)) ||
-      compareNames(first.name, second.name),
+      compareText(first.name, second.name),
   );
 }
 

@@ -23,3 +23,5 @@ export function matchesSearchQuery(text: string, query: string): boolean {
     .split(/\s+/)
     .every((word) => normalizedText.includes(word));
 }
+
+export const compareText = new Intl.Collator().compare;

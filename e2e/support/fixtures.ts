@@ -15,7 +15,7 @@ interface OpenAppOptions extends BrowserContextOptions {
 }
 
 /** `network` is the device's own link to the server: `page.network.setOnline(false)`. A reload works offline. */
-export type AppPage = Page & { network: Awaited<ReturnType<typeof startNetworkProxy>> };
+type AppPage = Page & { network: Awaited<ReturnType<typeof startNetworkProxy>> };
 
 interface TestFixtures {
   org: TestOrganisation;

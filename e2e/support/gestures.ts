@@ -4,8 +4,8 @@ import type { Locator, Page } from '@playwright/test';
 const LONG_PRESS_DURATION_MS = 600;
 const MOVE_STEP_COUNT = 8;
 
-export type PointerType = 'mouse' | 'touch';
-export interface Point {
+type PointerType = 'mouse' | 'touch';
+interface Point {
   x: number;
   y: number;
 }

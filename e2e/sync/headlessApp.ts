@@ -13,7 +13,7 @@ import { io } from 'socket.io-client';
 setMaxListeners(100);
 
 /** Behaves like async-storage on Android: a write is atomic and fails past `maxTotalBytes`. */
-export function createMemoryStorage() {
+function createMemoryStorage() {
   const storage = {
     entries: new Map<string, string>(),
     maxTotalBytes: 6 * 2 ** 20,

@@ -8,7 +8,7 @@ loadEnvironmentFile({ quiet: true });
 export const DEVELOPMENT_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/throughline_dev';
 
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEVELOPMENT_DATABASE_URL);
   url.pathname = databaseName;
   return url.href;
@@ -33,7 +33,7 @@ export async function runAdminQuery(text: string, values: unknown[] = []): Promi
   }
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop(): Promise<void>;

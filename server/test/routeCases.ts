@@ -2,7 +2,7 @@ import { ENTITY_NAMES, getEntityDefinition } from '@throughline/domain/entities'
 import sharp from 'sharp';
 import type { TestOrganisation } from './testServer';
 
-export interface RouteCase {
+interface RouteCase {
   params?: Record<string, string>;
   query?: Record<string, string>;
   body?: Record<string, unknown>;
@@ -80,7 +80,7 @@ function listCreateInputs(org: TestOrganisation, records, variant: 0 | 1) {
 }
 
 /** Creates one record of every entity. The admin owns the personal ones. */
-export async function createRecords(org: TestOrganisation) {
+async function createRecords(org: TestOrganisation) {
   const { admin, leader } = org;
   const records = { member: await admin.getRecord('member', org.member.id) };
   for (const [entityName, getInput] of listCreateInputs(org, records, 0))

@@ -128,4 +128,3 @@ export async function startTestServer(
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestOrganisation = Awaited<ReturnType<TestServer['createOrganisation']>>;
-export type TestMember = TestOrganisation['admin'];

@@ -40,7 +40,7 @@ const TASK_DETAILS: Record<string, { description: string; checklist: string[]; c
     },
   };
 
-export interface TaskParent {
+interface TaskParent {
   initiativeId: string;
   creationDay: number;
   milestones: { id: string; dueDay: number }[];

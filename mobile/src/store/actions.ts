@@ -6,7 +6,7 @@ import type { AccountState } from './sessionSlice';
 
 // Actions that several slices handle, so that each takes effect in one state change.
 
-export interface CacheContent {
+interface CacheContent {
   account: AccountState | null;
   queries: QueryState[];
   records: Partial<Record<EntityName, AnyEntity[]>>;

@@ -9,7 +9,7 @@ import type { SessionContext } from './sessionContext';
 import { CACHE_PREFIX, deleteEntries, readEntries } from './storage';
 
 /** Increment when a cached shape changes. A cache in another format is discarded and loaded again. */
-export const CACHE_FORMAT_VERSION = 1;
+const CACHE_FORMAT_VERSION = 1;
 const SAVE_DELAY_MS = 500;
 
 interface CacheEntry {

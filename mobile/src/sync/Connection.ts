@@ -8,7 +8,7 @@ import type { SessionContext } from './sessionContext';
 const EVENT_BATCH_MS = 25;
 const RECONNECT_DELAY_MS = 1000;
 
-/** Keeps the socket connected while enabled, and polls while it is down. */
+/** Keeps the socket connected while enabled, and polls while it is down or the last request failed. */
 export class Connection {
   private readonly socket: Socket;
   private isEnabled = false;
@@ -45,7 +45,9 @@ export class Connection {
       createDelayedCall(RECONNECT_DELAY_MS, signal, () => this.isEnabled && context.resumeConnection()),
     );
 
-    const pollTimer = setInterval(() => this.socket.connected || synchronizeIfEnabled(), POLL_INTERVAL_MS);
+    const pollTimer = setInterval(() => {
+      if (!this.socket.connected || !context.getState().session.isOnline) synchronizeIfEnabled();
+    }, POLL_INTERVAL_MS);
     signal.addEventListener('abort', () => {
       clearInterval(pollTimer);
       this.setEnabled(false);

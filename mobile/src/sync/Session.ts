@@ -4,6 +4,7 @@ import type { EntityName } from '@throughline/domain/entities';
 import { RETURN_EVENTS_PREFERENCE, type ServerEvent, type WriteEnvelope } from '@throughline/domain/events';
 import type { AxiosRequestConfig } from 'axios';
 import { ApiClient } from '../api/ApiClient';
+import { createSerialTask } from '../api/singleFlight';
 import type { SubscriptionService } from '../api/subscriptionService';
 import type { AppStore } from '../store';
 import { clearCache, receiveEvents } from '../store/actions';
@@ -153,7 +154,9 @@ export class Session {
     return true;
   }
 
-  private async reloadAccount(): Promise<void> {
+  private readonly reloadAccount = createSerialTask(() => this.loadAccount());
+
+  private async loadAccount(): Promise<void> {
     const { clock, storage, dispatch, getState, fileStore, signal } = this.context;
     const [{ server_time: serverTime, ...account }, plan] = await Promise.all([
       this.api.fetchAccount(),

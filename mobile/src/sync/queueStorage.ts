@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { type Command, commandSchema, type FailedCommand } from './commands';
 import { type KeyValueStorage, QUEUE_PREFIX, readEntries } from './storage';
 
-export const QUEUE_FORMAT_VERSION = 1;
+const QUEUE_FORMAT_VERSION = 1;
 
 const failedCommandSchema = commandSchema.extend({
   error: z.custom<ErrorBody>(Boolean),

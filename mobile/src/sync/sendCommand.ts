@@ -6,7 +6,7 @@ import { TRANSFER_TIMEOUT_MS } from '../config';
 import { buildCommandRequest, type Command, type LocalFile } from './commands';
 import type { SessionContext } from './sessionContext';
 
-export interface CommandResult {
+interface CommandResult {
   events: ServerEvent[];
   conflictingFields: string[];
   /** The events do not describe every effect of the write, so the open queries must be refetched. */

@@ -1,3 +1,4 @@
+import { compareText } from '@throughline/domain/text';
 import type { ColorName } from '../theme';
 import type { IconName } from '../theme/appearances';
 
@@ -13,8 +14,6 @@ export interface Option<Value extends string = string> {
   /** The indentation level in a tree. */
   depth?: number;
 }
-
-export const compareText = new Intl.Collator().compare;
 
 export function createOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));

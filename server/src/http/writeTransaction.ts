@@ -12,7 +12,7 @@ interface WriteOptions {
   statusCode: number;
 }
 
-export interface WriteResponse {
+interface WriteResponse {
   statusCode: number;
   body: unknown;
   /** The events of the write that the writer may read. */

@@ -4,7 +4,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Pool, PoolClient } from 'pg';
 import { createPool } from '../database/connection';
 
-export interface Relay {
+interface Relay {
   adapter: ReturnType<typeof createAdapter>;
   /** Resolves when the process first receives the events of other processes. */
   listening: Promise<void>;

@@ -20,7 +20,7 @@ import type { Condition } from './resource';
 export const INSERT_BATCH_SIZE = 1000;
 
 /** One of the entity's declared filters, or any SQL condition on its table. */
-export type Criteria<Name extends EntityName> = Filter<Name> | Condition;
+type Criteria<Name extends EntityName> = Filter<Name> | Condition;
 type ColumnValues<Name extends EntityName> = {
   [Field in keyof Entity<Name>]?: Entity<Name>[Field] | Expression<unknown>;
 } & FieldValues;

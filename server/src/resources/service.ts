@@ -33,7 +33,10 @@ import { assertReferencesExist, releaseReferences } from './references';
 import { deleteRows, insertRows, selectRecords, updateRows } from './repository';
 import { type CompletedWrite, getResource } from './resource';
 
-export interface LockedRecord<Name extends EntityName> {
+/** The body of a create or PATCH. */
+type WriteInput = WriteMetadata & FieldValues;
+
+interface LockedRecord<Name extends EntityName> {
   entityName: Name;
   record: Entity<Name>;
   fieldWrites: FieldWrites;
@@ -155,11 +158,11 @@ export function buildNewRecord(
 export async function createRecord<Name extends EntityName>(
   context: MemberContext,
   entityName: Name,
-  createInput: CreateInput<Name> & WriteMetadata,
+  createInput: CreateInput<Name>,
 ): Promise<Entity<Name>> {
-  const input = createInput as FieldValues;
+  const input = createInput as WriteInput;
   // Precedes the record's updated_at, so that a write stamped after updated_at never loses to the create.
-  const write = createFieldWrite(context, null, createInput.updated_at);
+  const write = createFieldWrite(context, null, input.updated_at);
   const record = buildNewRecord(context, entityName, input);
   const parent = listReferencedIds(entityName, input).find(({ reference }) => reference.inherit)?.reference;
   if (parent) {
@@ -199,7 +202,7 @@ export async function updateFieldPaths<Name extends EntityName>(
   context: MemberContext,
   { entityName, record: storedRecord, fieldWrites, initiativeOwnerId }: LockedRecord<Name>,
   changes: FieldValues,
-  input: WriteMetadata & FieldValues,
+  input: WriteInput,
 ): Promise<Entity<Name> | DomainError> {
   const previous = storedRecord as AnyEntity;
   assertCanWrite<EntityName>(entityName, {
@@ -267,7 +270,7 @@ export async function updateRecord<Name extends EntityName>(
   context: MemberContext,
   entityName: Name,
   id: string,
-  input: Changes<Name> & WriteMetadata,
+  input: Changes<Name>,
 ): Promise<Entity<Name> | DomainError> {
   return updateFieldPaths(
     context,

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { ROLE_LABELS } from '@throughline/domain/labels';
-import { matchesSearchQuery } from '@throughline/domain/text';
+import { compareText, matchesSearchQuery } from '@throughline/domain/text';
 import type { ReactNode } from 'react';
 import { useTable } from '../../hooks/useEntities';
 import { useScope } from '../../hooks/useQueries';
-import { compareText } from '../../utils/options';
 import { RoleBadge } from '../Account/MemberCard';
 import { Avatar, EmptyState, GroupItem, Row } from '../Common';
 import { List } from '../Layout';

@@ -3,7 +3,7 @@ import * as ImagePicker from 'expo-image-picker';
 import type { LocalFile } from '../../sync/commands';
 
 export type PhotoOrigin = 'library' | 'camera';
-export type PickResult = LocalFile | 'cancelled' | 'permission_denied';
+type PickResult = LocalFile | 'cancelled' | 'permission_denied';
 
 /** At this size and quality a JPEG of random noise, the worst case, stays below MAX_UPLOAD_BYTES. */
 const MAX_DIMENSION = 1920;

@@ -39,7 +39,7 @@ export function WidgetTitle({ kind, title, sourceName }: WidgetTitleProps): Reac
 export function WidgetFallback({ status }: { status: QueryStatus }): ReactNode {
   if (status.errorMessage)
     return <Notice icon="cloud-off-outline" text="Not loaded. Pull down to try again." />;
-  return <View role="progressbar" aria-label="Loading" style={styles.skeleton} />;
+  return <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { Entity, EntityName } from '@throughline/domain/entities';
 import { ENTITY_LABELS } from '@throughline/domain/labels';
 import { upperFirst } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useRecord } from '../../hooks/useQueries';
 import { EmptyState, QueryFallback } from '../Common';
 import { Header } from './Header';
@@ -11,6 +11,8 @@ import { ScrollContent } from './ScrollContent';
 interface RecordScreenProps<Name extends EntityName> {
   entityName: Name;
   id: string;
+  /** Keeps an editor and its typed text open after a deletion elsewhere. Saving then explains the refusal. */
+  isEditor?: boolean;
   /** Renders the whole screen for the loaded record. */
   children(record: Entity<Name>): ReactNode;
 }
@@ -19,10 +21,14 @@ interface RecordScreenProps<Name extends EntityName> {
 export function RecordScreen<Name extends EntityName>({
   entityName,
   id,
+  isEditor,
   children,
 }: RecordScreenProps<Name>): ReactNode {
   const { record, ...status } = useRecord(entityName, id);
-  if (record) return children(record);
+  const [initialRecord, setInitialRecord] = useState(record);
+  if (isEditor && record && initialRecord?.id !== record.id) setInitialRecord(record);
+  const shownRecord = record ?? (isEditor && initialRecord?.id === id && initialRecord);
+  if (shownRecord) return children(shownRecord);
   const label = ENTITY_LABELS[entityName];
   return (
     <Screen header={<Header title={upperFirst(label)} />}>

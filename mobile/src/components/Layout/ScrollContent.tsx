@@ -50,6 +50,7 @@ export function ScrollContent({ children, isRefreshable = true, style }: ScrollC
   const refreshControl = useRefreshControl();
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={isRefreshable ? refreshControl : undefined}

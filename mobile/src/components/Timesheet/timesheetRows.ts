@@ -1,7 +1,7 @@
 import type { Task, TimeEntry } from '@throughline/domain/entities';
+import { compareText } from '@throughline/domain/text';
 import { compact, groupBy, union } from 'es-toolkit';
 import type { Table } from '../../store/tables';
-import { compareText } from '../../utils/options';
 
 export interface TimesheetRow {
   task: Pick<Task, 'id' | 'title' | 'initiative_id'>;

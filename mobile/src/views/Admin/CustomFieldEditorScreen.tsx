@@ -62,7 +62,7 @@ function CustomFieldForm({ field }: { field?: CustomField }): ReactNode {
 export function CustomFieldEditorScreen({ route: { params } }: ScreenProps<'CustomFieldEditor'>): ReactNode {
   if (!params?.fieldId) return <CustomFieldForm />;
   return (
-    <RecordScreen entityName="custom_field" id={params.fieldId}>
+    <RecordScreen isEditor entityName="custom_field" id={params.fieldId}>
       {(field) => <CustomFieldForm field={field} />}
     </RecordScreen>
   );

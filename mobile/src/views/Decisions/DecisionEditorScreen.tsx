@@ -108,7 +108,7 @@ function DecisionForm({ decision }: { decision?: Decision }): ReactNode {
 export function DecisionEditorScreen({ route: { params } }: ScreenProps<'DecisionEditor'>): ReactNode {
   if (!params?.decisionId) return <DecisionForm />;
   return (
-    <RecordScreen entityName="decision" id={params.decisionId}>
+    <RecordScreen isEditor entityName="decision" id={params.decisionId}>
       {(decision) => <DecisionForm decision={decision} />}
     </RecordScreen>
   );

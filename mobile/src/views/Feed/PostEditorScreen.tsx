@@ -112,7 +112,7 @@ function EditPostForm({ post }: { post: Post }): ReactNode {
 export function PostEditorScreen({ route: { params } }: ScreenProps<'PostEditor'>): ReactNode {
   if (!params?.postId) return <NewPostForm {...params} />;
   return (
-    <RecordScreen entityName="post" id={params.postId}>
+    <RecordScreen isEditor entityName="post" id={params.postId}>
       {(post) => <EditPostForm post={post} />}
     </RecordScreen>
   );

@@ -84,7 +84,7 @@ function IndicatorForm({
 export function IndicatorEditorScreen({ route: { params } }: ScreenProps<'IndicatorEditor'>): ReactNode {
   if (!params.indicatorId) return <IndicatorForm initiativeId={params.initiativeId} />;
   return (
-    <RecordScreen entityName="indicator" id={params.indicatorId}>
+    <RecordScreen isEditor entityName="indicator" id={params.indicatorId}>
       {(indicator) => <IndicatorForm initiativeId={indicator.initiative_id} indicator={indicator} />}
     </RecordScreen>
   );

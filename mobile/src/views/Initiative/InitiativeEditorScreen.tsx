@@ -127,7 +127,7 @@ function InitiativeForm({
 export function InitiativeEditorScreen({ route: { params } }: ScreenProps<'InitiativeEditor'>): ReactNode {
   if (!params?.initiativeId) return <InitiativeForm decisionId={params?.decisionId} />;
   return (
-    <RecordScreen entityName="initiative" id={params.initiativeId}>
+    <RecordScreen isEditor entityName="initiative" id={params.initiativeId}>
       {(initiative) => <InitiativeForm initiative={initiative} />}
     </RecordScreen>
   );

@@ -70,7 +70,7 @@ function StatusUpdateForm({ initiative }: { initiative: Initiative }): ReactNode
 
 export function StatusUpdateEditorScreen({ route }: ScreenProps<'StatusUpdateEditor'>): ReactNode {
   return (
-    <RecordScreen entityName="initiative" id={route.params.initiativeId}>
+    <RecordScreen isEditor entityName="initiative" id={route.params.initiativeId}>
       {(initiative) => <StatusUpdateForm initiative={initiative} />}
     </RecordScreen>
   );

@@ -116,7 +116,7 @@ function IssueForm({ issue, params }: { issue?: Issue; params?: RouteParams['Iss
 export function IssueEditorScreen({ route: { params } }: ScreenProps<'IssueEditor'>): ReactNode {
   if (!params?.issueId) return <IssueForm params={params} />;
   return (
-    <RecordScreen entityName="issue" id={params.issueId}>
+    <RecordScreen isEditor entityName="issue" id={params.issueId}>
       {(issue) => <IssueForm issue={issue} />}
     </RecordScreen>
   );

@@ -11,7 +11,7 @@ const MAX_NARROW_CELL_LENGTH = 36;
 
 export type TextLine = TextOptions & { text: string };
 
-export interface TableColumn<Row> {
+interface TableColumn<Row> {
   title: string;
   /** One column omits it and takes the remaining width. */
   width?: number;

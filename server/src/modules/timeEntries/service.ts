@@ -19,7 +19,7 @@ async function lockUnsubmittedWeeks(
   entry: TimeEntry,
   previous: TimeEntry | null = null,
 ): Promise<void> {
-  await lockAggregate(context, entry.member_id);
+  lockAggregate(context, entry.member_id);
   const versions = previous ? [previous, entry] : [entry];
   const workDates = versions.map((version) => version.work_date);
   assertWeeksUnlocked(versions, await findSubmittedWeeks(context, entry.member_id, workDates));
