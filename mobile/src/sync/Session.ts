@@ -3,6 +3,7 @@ import { toLocalCalendarDate } from '@throughline/domain/dates';
 import type { EntityName } from '@throughline/domain/entities';
 import { RETURN_EVENTS_PREFERENCE, type ServerEvent, type WriteEnvelope } from '@throughline/domain/events';
 import type { AxiosRequestConfig } from 'axios';
+import { clamp } from 'es-toolkit';
 import { ApiClient } from '../api/ApiClient';
 import { createSerialTask } from '../api/singleFlight';
 import type { SubscriptionService } from '../api/subscriptionService';
@@ -158,13 +159,16 @@ export class Session {
 
   private async loadAccount(): Promise<void> {
     const { clock, storage, dispatch, getState, fileStore, signal } = this.context;
+    const requestTime = clock.now().getTime();
     const [{ server_time: serverTime, ...account }, plan] = await Promise.all([
       this.api.fetchAccount(),
       this.subscriptionService.getPlan(),
     ]);
     if (signal.aborted) return;
-    const previousMember = getState().session.account?.member;
-    const clockOffsetMs = Date.parse(serverTime) - clock.now().getTime();
+    const { member: previousMember, clockOffsetMs: previousOffsetMs = 0 } = getState().session.account ?? {};
+    // The server read its clock at some time during the request, so a slow response only bounds the offset.
+    const serverMs = Date.parse(serverTime);
+    const clockOffsetMs = clamp(previousOffsetMs, serverMs - clock.now().getTime(), serverMs - requestTime);
     dispatch(
       updateSession({
         account: {
