@@ -5,6 +5,7 @@ import { idSchema } from '@throughline/domain/fields';
 import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectTables } from '../store/selectors';
+import { listRecords } from '../store/tables';
 import type { Command } from '../sync/commands';
 import {
   createListComparator,
@@ -64,7 +65,7 @@ export function useScope<Name extends EntityName>(
   const filterTable = useMemo(
     () =>
       lruMemoize((table: Readonly<Record<string, AnyEntity>>) =>
-        Object.values(table)
+        listRecords(table)
           .filter(createScopePredicate(query, nextPage))
           .sort(createListComparator(query.entityName)),
       ),

@@ -9,6 +9,14 @@ import {
 export type Table<Name extends EntityName> = Readonly<Record<string, Entity<Name>>>;
 export type Tables = { readonly [Name in EntityName]: Table<Name> };
 
+const recordLists = new WeakMap<object, readonly unknown[]>();
+
+/** Enumerating a large table is slow, so its readers share one list. Not for the tables of a TableDraft, which change. */
+export function listRecords<Record>(table: Readonly<{ [id: string]: Record }>): readonly Record[] {
+  if (!recordLists.has(table)) recordLists.set(table, Object.values(table));
+  return recordLists.get(table) as readonly Record[];
+}
+
 /** Lists the records that the deletion of `ids` removes, `ids` included. */
 export function listCascadedDeletions(
   getTable: (entityName: EntityName) => Readonly<Record<string, AnyEntity>>,

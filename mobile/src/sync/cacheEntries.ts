@@ -3,6 +3,7 @@ import { groupBy, orderBy, sumBy } from 'es-toolkit';
 import { MAX_CACHE_BYTES, MAX_CACHED_QUERY_COUNT } from '../config';
 import type { RootState } from '../store';
 import type { QueryState } from '../store/queriesSlice';
+import { listRecords } from '../store/tables';
 import { createScopePredicate } from './queries';
 
 const byteCounts = new WeakMap<object, number>();
@@ -14,8 +15,8 @@ function countBytes(value: object): number {
   return byteCount;
 }
 
-function listRecords(state: RootState, entityName: EntityName): AnyEntity[] {
-  return Object.values(state.entities.tables[entityName].entities);
+function listConfirmedRecords(state: RootState, entityName: EntityName): readonly AnyEntity[] {
+  return listRecords(state.entities.tables[entityName].entities);
 }
 
 /** Takes queries in the given order while their records fit. Records with a queued write are always taken. */
@@ -34,7 +35,7 @@ function selectWithinBudget(
     const scopeRecords =
       'path' in query
         ? []
-        : listRecords(state, query.entityName).filter(createScopePredicate(query, nextPage));
+        : listConfirmedRecords(state, query.entityName).filter(createScopePredicate(query, nextPage));
     const newRecords = scopeRecords.filter((record) => !records.has(record));
     const byteCount = sumBy([result, ...newRecords], countBytes);
     if (byteCount > remainingBytes) return false;
@@ -58,7 +59,9 @@ export function selectCacheEntries(
     [({ key }) => isSubscribed(key), 'loadedAt'],
     ['desc'],
   ).slice(0, MAX_CACHED_QUERY_COUNT);
-  const tables = ENTITY_NAMES.map((entityName) => [entityName, listRecords(state, entityName)] as const);
+  const tables = ENTITY_NAMES.map(
+    (entityName) => [entityName, listConfirmedRecords(state, entityName)] as const,
+  );
   const totalBytes =
     sumBy(candidates, countBytes) + sumBy(tables, ([, records]) => sumBy(records, countBytes));
   const selection = totalBytes > MAX_CACHE_BYTES ? selectWithinBudget(state, candidates) : null;

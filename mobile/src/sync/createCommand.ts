@@ -43,8 +43,7 @@ export function createCommand(context: SessionContext, input: CommandInput, sequ
   assertFullPlan(organisation.plan);
 
   const { kind, entityName, recordId } = input;
-  const createDraft = (): TableDraft => new TableDraft(selectTables(state), state.session.currentDate);
-  const [draftBefore, draftAfter] = [createDraft(), createDraft()];
+  const draftBefore = new TableDraft(selectTables(state), state.session.currentDate);
   const previous: AnyEntity | null = draftBefore.tables[entityName][recordId] ?? null;
   // Strictly increasing timestamps keep queued records in the order of their creation.
   const earliestTimes = [previous?.updated_at, state.queue.pending.at(-1)?.updatedAt].map((timestamp) =>
@@ -64,6 +63,12 @@ export function createCommand(context: SessionContext, input: CommandInput, sequ
   };
   if (kind === 'mark_all_read') return command;
 
+  // Only the written record is needed from this trial, so its table holds no others.
+  const trialTable = previous ? { [recordId]: previous } : {};
+  const draftAfter = new TableDraft(
+    { ...draftBefore.tables, [entityName]: trialTable },
+    draftBefore.currentDate,
+  );
   applyCommand(draftAfter, command);
   const current: AnyEntity | null = draftAfter.tables[entityName][recordId] ?? null;
   const record = current ?? previous;

@@ -115,6 +115,7 @@ async function completeWrite(
   entityName: EntityName,
   write: CompletedWrite<AnyEntity>,
 ): Promise<void> {
+  recordActivity(context, entityName, [write]);
   for (const { entityName: targetName, id, amounts } of listCounterDeltas(
     entityName,
     write.previous,
@@ -125,7 +126,6 @@ async function completeWrite(
       .map(([column, amount]) => [column, sql`${sql.ref(column)} + ${amount}`]);
     await updateRows(context, targetName, sql<boolean>`id = ${id}`, Object.fromEntries(increments));
   }
-  recordActivity(context, entityName, [write]);
   await getResource(context.services.resources, entityName).afterWrite?.(context, write);
 }
 

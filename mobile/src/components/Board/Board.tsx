@@ -1,7 +1,7 @@
 import { type Task, TASK_STATUSES, type TaskStatus } from '@throughline/domain/entities';
 import { hasRole } from '@throughline/domain/permissions';
 import { isSamePlacement, type TaskColumns } from '@throughline/domain/tasks';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -65,6 +65,10 @@ export function Board({
   useEffect(() => viewport.setLayout(calculateBoardLayout(width)), [viewport, width]);
 
   const { columnWidth, columnStride, isPaged } = calculateBoardLayout(width);
+  // The columns that are off screen mount after the first frame.
+  const isFirstFrame = useDeferredValue(false, isPaged);
+  const isColumnDeferred = (index: number): boolean =>
+    isFirstFrame && Math.abs(index - TASK_STATUSES.indexOf(visibleStatus)) > 1;
   const target = dragState?.target;
   const isTargetUnchanged =
     dragState &&
@@ -97,22 +101,26 @@ export function Board({
             setVisibleStatus(viewport.getVisibleStatus());
           }}
         >
-          {TASK_STATUSES.map((status) => (
-            <BoardColumn
-              key={status}
-              {...columnOptions}
-              onPressTask={pressTask}
-              onOpenMenu={openMenu}
-              status={status}
-              tasks={columns[status]}
-              width={columnWidth}
-              viewport={viewport}
-              draggedTaskId={dragState?.task.id}
-              dropAfterTaskId={
-                target?.status === status && !isTargetUnchanged ? target.afterTaskId : undefined
-              }
-            />
-          ))}
+          {TASK_STATUSES.map((status, index) =>
+            isColumnDeferred(index) ? (
+              <View key={status} style={{ width: columnWidth }} />
+            ) : (
+              <BoardColumn
+                key={status}
+                {...columnOptions}
+                onPressTask={pressTask}
+                onOpenMenu={openMenu}
+                status={status}
+                tasks={columns[status]}
+                width={columnWidth}
+                viewport={viewport}
+                draggedTaskId={dragState?.task.id}
+                dropAfterTaskId={
+                  target?.status === status && !isTargetUnchanged ? target.afterTaskId : undefined
+                }
+              />
+            ),
+          )}
         </ScrollView>
         {dragState && (
           <DragOverlay
