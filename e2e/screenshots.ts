@@ -8,6 +8,8 @@ const [WIDTH, HEIGHT, GAP] = [390, 844, 16].map((points) => points * SCALE);
 async function captureScreen(page, expectedText) {
   await expect(getVisibleText(page, expectedText).first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  // Lets the secondary queries of the screen finish.
+  await page.waitForTimeout(500);
   return page.screenshot();
 }
 
@@ -38,7 +40,7 @@ test('regenerate the screenshots in docs/images', async ({ openApp, sample }) =>
   const leaderPage = await openApp(sample.leader, { deviceScaleFactor: SCALE, path: '/portfolio' });
   const portfolio = await captureScreen(leaderPage, 'ERP rollout');
   await leaderPage.getByRole('tab', { name: 'Timeline' }).click();
-  const timeline = await captureScreen(leaderPage, 'Today');
+  const timeline = await captureScreen(leaderPage, '1 year');
   await leaderPage.getByRole('tab', { name: 'Decisions' }).click();
   await getButton(leaderPage, /^Cut operating cost/).click();
   const decision = await captureScreen(leaderPage, 'Approve supplier shortlist is blocked');
