@@ -147,7 +147,7 @@ export class Session {
     await Promise.all([this.queue.closeQueue(), this.cache.waitUntilIdle()]);
   }
 
-  private async resumeConnection(): Promise<boolean> {
+  async resumeConnection(): Promise<boolean> {
     await Promise.allSettled([this.reloadAccount()]);
     if (this.context.signal.aborted || !this.context.getState().session.account?.member) return false;
     this.connection.connectSocket();

@@ -38,7 +38,10 @@ export class SyncEngine {
       if (!tokens) return void this.store.dispatch(endSession());
       const session = await this.openSession(tokens);
       this.store.dispatch(updateSession({ status: 'signed_in' }));
-      void session.synchronizeState();
+      // With a cached account, each query is already loading for its first subscriber.
+      void (this.store.getState().session.account?.member
+        ? session.resumeConnection()
+        : session.synchronizeState());
     } catch (error) {
       console.warn('cannot restore the session', error);
       await this.closeSession();
