@@ -119,6 +119,17 @@ export async function countRows<Name extends EntityName>(
   return rows[0]?.count ?? 0;
 }
 
+async function emitWrittenRows<Name extends EntityName>(
+  context: TenantContext,
+  entityName: Name,
+  change: 'changed' | 'deleted',
+  rows: FieldValues[],
+): Promise<Entity<Name>[]> {
+  const records = await toEntities(context, entityName, rows);
+  await emitRecordEvents(context, entityName, change, records);
+  return records;
+}
+
 // The three functions below write rows and queue their events. They apply no permission, hook, counter or history.
 
 export async function insertRows<Name extends EntityName>(
@@ -136,9 +147,7 @@ export async function insertRows<Name extends EntityName>(
       .returning(listSelections(context, entityName));
     rows.push(...(await query.execute()));
   }
-  const records = await toEntities(context, entityName, rows);
-  await emitRecordEvents(context, entityName, 'changed', records);
-  return records;
+  return emitWrittenRows(context, entityName, 'changed', rows);
 }
 
 /** Increments the version of each updated row. A value may be an SQL expression. */
@@ -158,9 +167,7 @@ export async function updateRows<Name extends EntityName>(
     .where(createWriteCondition(entityName, criteria))
     .returning(listSelections(context, entityName))
     .execute();
-  const records = await toEntities(context, entityName, rows);
-  await emitRecordEvents(context, entityName, 'changed', records);
-  return records;
+  return emitWrittenRows(context, entityName, 'changed', rows);
 }
 
 export async function deleteRows<Name extends EntityName>(
@@ -173,7 +180,5 @@ export async function deleteRows<Name extends EntityName>(
     .where(createWriteCondition(entityName, criteria))
     .returning(listSelections(context, entityName))
     .execute();
-  const records = await toEntities(context, entityName, rows);
-  await emitRecordEvents(context, entityName, 'deleted', records);
-  return records;
+  return emitWrittenRows(context, entityName, 'deleted', rows);
 }

@@ -29,10 +29,13 @@ export async function findPosition(
       : sql`coalesce(
           (select position from tasks where id = ${placement.after_task_id ?? null} and ${isInColumn}),
           (select position from tasks where ${isInColumn} order by position desc limit 1))`;
+  // Under row-level security, a bare COALESCE cannot be an index condition; a subquery can.
   const { rows } = await sql<{ previous: number | null; next: number | null }>`
     with anchor as materialized (select ${previousPosition} as previous)
     select previous, (
-      select position from tasks where ${isInColumn} and position > coalesce(previous, '-infinity') order by position limit 1
+      select position from tasks
+      where ${isInColumn} and position > (select coalesce(previous, '-infinity') from anchor)
+      order by position limit 1
     ) as next from anchor`.execute(context.db);
   const { previous = null, next = null } = rows[0] ?? {};
   if (!needsRenumbering(previous, next)) return calculatePosition(previous, next);

@@ -28,8 +28,9 @@ async function lockUnsubmittedWeeks(
 export const timeEntryResource: Resource<'time_entry'> = {
   virtualFields: ['locked'],
   selectColumns: () => ({
-    locked: sql`exists (
-      select from timesheet_submissions submission
+    // For EXISTS, PostgreSQL would hash every submission of the organisation.
+    locked: sql`(
+      select count(*) > 0 from timesheet_submissions submission
       where submission.member_id = time_entries.member_id
         and submission.week_start = date_trunc('week', time_entries.work_date::timestamp)::date)`,
   }),
