@@ -15,6 +15,7 @@ import { assertRole } from '@throughline/domain/permissions';
 import { sql } from 'kysely';
 import { recordActivity } from '../../resources/history';
 import { getRecord, updateRows } from '../../resources/repository';
+import { describeWrite } from '../../resources/service';
 import type { MemberContext } from '../../services';
 import { createNotifications, type NotificationDraft } from '../notifications/service';
 import { assertEligibleMember } from './service';
@@ -48,12 +49,7 @@ async function reassignRecords(
   recordActivity(
     context,
     entityName,
-    records.map((record) => ({
-      previous: { ...record, [memberField]: memberId },
-      current: record,
-      record,
-      hasChanged: (field) => field === memberField,
-    })),
+    records.map((record) => describeWrite({ ...record, [memberField]: memberId }, record)),
   );
   return records;
 }
